@@ -1,0 +1,30 @@
+/** `*.test.tsx` renders the app on a phone preset; `*.test.ts` is a pure module on plain Node. */
+function createPhoneProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/{src,test,dev}/**/*.test.tsx'],
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup/phone.ts'],
+    moduleNameMapper: {
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
+    transformIgnorePatterns: [
+      '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@gorhom|standard-navigation))',
+    ],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/{src,test,dev,scripts,plugins}/**/*.test.ts'],
+    },
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
+  ],
+};

@@ -1,0 +1,3 @@
+export const common = {
+  appName: 'Acerto Certo',
+} as const;
