@@ -1,0 +1,6 @@
+export * from './documentCheck';
+export * from './documentItems';
+export * from './parsing/checkTotals';
+export { getLineLabel } from './parsing/pairs';
+export * from './parsing/parsedDocument';
+export { parseDocumentLines } from './parsing/parseDocumentLines';

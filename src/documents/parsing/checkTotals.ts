@@ -1,0 +1,39 @@
+import type { DecimalString } from '../../engine';
+import { fromCentavos, sumCentavos, toCentavos } from '../centavos';
+import type { DocumentSection } from '../documentItems';
+import type { DocumentTotals, ParsedLine } from './parsedDocument';
+
+export interface TotalMismatch {
+  total: keyof DocumentTotals;
+  statedAmount: DecimalString;
+  /** What the lines add up to. */
+  summedAmount: DecimalString;
+}
+
+export interface TotalsCheck {
+  /** `unverified`: nothing disagrees, but the totals that were read do not cover both sections. */
+  status: 'confirmed' | 'mismatch' | 'unverified';
+  mismatches: TotalMismatch[];
+}
+
+type SummedLine = Pick<ParsedLine, 'value' | 'section'>;
+
+function sumSection(lines: SummedLine[], section: DocumentSection): number {
+  return sumCentavos(lines.filter((line) => line.section === section).map(({ value }) => value));
+}
+
+/** Checks `lines` against the document's own totals, to the centavo. */
+export function checkTotals(lines: SummedLine[], totals: DocumentTotals): TotalsCheck {
+  const gross = sumSection(lines, 'earning');
+  const deductions = sumSection(lines, 'deduction');
+  const sums = { gross, deductions, net: gross - deductions };
+  const mismatches = (['gross', 'deductions', 'net'] as const).flatMap((total) => {
+    const statedAmount = totals[total];
+    return statedAmount === undefined || toCentavos(statedAmount) === sums[total]
+      ? []
+      : [{ total, statedAmount, summedAmount: fromCentavos(sums[total]) }];
+  });
+  if (mismatches.length > 0) return { status: 'mismatch', mismatches };
+  const coversBothSections = Boolean(totals.net ?? (totals.gross && totals.deductions));
+  return { status: coversBothSections && gross > 0 ? 'confirmed' : 'unverified', mismatches };
+}

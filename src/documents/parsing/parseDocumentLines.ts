@@ -1,0 +1,37 @@
+import { findContractFields } from './contractFields';
+import { mapRows, type MappedRow } from './mapRows';
+import { splitPairs } from './pairs';
+import type { ParsedDocument } from './parsedDocument';
+import { findNameWords, redactLabel } from './personalData';
+import { findTableRows } from './tableRows';
+
+/** Two equal rows of one table are both real. With a total between them, the page is repeated. */
+function isRepetition(row: MappedRow, earlierRow: MappedRow): boolean {
+  if (row.section !== earlierRow.section) return false;
+  if (row.precedingTotalCount <= earlierRow.precedingTotalCount) return false;
+  return (
+    (row.code === earlierRow.code && row.label === earlierRow.label) ||
+    (row.value === earlierRow.value && row.mappedItemId === earlierRow.mappedItemId)
+  );
+}
+
+/**
+ * Parses the text of a termination form or payroll statement. Only the rows of its money tables,
+ * its totals and its contract fields are returned: no name, tax ID or address.
+ */
+export function parseDocumentLines(textLines: string[]): ParsedDocument {
+  const pairs = splitPairs(textLines);
+  const { rows, totals } = findTableRows(pairs);
+  const nameWords = findNameWords(textLines);
+  const lines = mapRows(rows)
+    .filter((row, _, allRows) => !allRows.some((earlierRow) => isRepetition(row, earlierRow)))
+    .map(({ text, amountWords, code, mappedItemId, value, section }) => ({
+      rawText: [redactLabel(text, nameWords), ...amountWords].join(' ').trim(),
+      code,
+      mappedItemId,
+      value,
+      section,
+    }));
+  const otherPairs = pairs.filter((pair) => !rows.some((row) => row.text === pair.text));
+  return { lines, totals, contract: findContractFields(textLines, otherPairs) };
+}

@@ -1,0 +1,43 @@
+import { normalizeText } from './normalizeText';
+
+const NAME_FIELD =
+  /\b(?:razao social(?:\/nome)?|nome(?: d[ao] \w+)?:?|(?:empregad[oa]r?|funcionari[oa]|colaboradora?|trabalhadora?|empresa):)[ :\d]*([a-z ]+)/g;
+const WORD_AFTER_NAME = /\b(?:cpf|cnpj|pis|ctps|cargo|funcao|admissao|matricula|salario|data)\b.*/;
+const PERSONAL_FIELD =
+  /\b(?:nome|razao social|cpf|cnpj|pis|pasep|ctps|cep|endereco|bairro|rua|avenida|ltda|beneficiari[oa]|favorecid[oa])\b|(?:empregad[oa]r?|funcionari[oa]|colaboradora?|trabalhadora?|cargo):/;
+/** CPF, CNPJ, PIS, CEP and contract numbers, however punctuated. Dates and laws have no such run. */
+const IDENTIFIER = /\d{3}\D?\d{3}\D?\d{2}|\d{5}-\d{3}|\d{3}\.\d{5}/;
+/** What follows the label of an alimony line is the beneficiary. */
+const ALIMONY_LABEL = /^.*?\bpens\S*(?: alim\S*)?(?: (?:s\/|sobre) ?(?:13\S*|f[eé]rias))?/i;
+const MIN_NAME_WORD_LENGTH = 3;
+
+/** The normalized words of every name that `lines` give in a labelled field. */
+export function findNameWords(lines: string[]): Set<string> {
+  const names = lines.flatMap((line) =>
+    [...normalizeText(line).matchAll(NAME_FIELD)].map(([, name = '']) =>
+      name.replace(WORD_AFTER_NAME, ''),
+    ),
+  );
+  return new Set(
+    names.flatMap((name) => name.split(' ')).filter((word) => word.length >= MIN_NAME_WORD_LENGTH),
+  );
+}
+
+export function hasPersonalData(text: string): boolean {
+  return PERSONAL_FIELD.test(normalizeText(text)) || IDENTIFIER.test(text);
+}
+
+/** Cuts the label `text` at its first personal field or identifier, and removes `nameWords`. */
+export function redactLabel(text: string, nameWords: Set<string>): string {
+  const words = (ALIMONY_LABEL.exec(text)?.[0] ?? text).split(' ');
+  const personalIndex = words.findIndex(hasPersonalData);
+  return words
+    .slice(0, personalIndex === -1 ? undefined : personalIndex)
+    .filter(
+      (word) =>
+        !normalizeText(word)
+          .split(/\W/)
+          .some((part) => nameWords.has(part)),
+    )
+    .join(' ');
+}

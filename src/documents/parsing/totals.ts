@@ -1,0 +1,38 @@
+import type { DocumentSection } from '../documentItems';
+import { parseAmount } from './amounts';
+import type { Pair } from './pairs';
+import type { DocumentTotals } from './parsedDocument';
+
+type TotalName = keyof DocumentTotals;
+
+const NET = /\bliquido\b(?! (?:de )?\S*faltas)|\b(?:total|valor|saldo) a (?:receber|pagar)|\bliq\b/;
+const SUM = /^(?:valor )?(?:total|totais|tot|soma)\b|\b(?:total|totais) /;
+const GROSS = /\bbruto\b|provent|vencim|credit|verbas|vantag|rendim|ganhos/;
+const DEDUCTIONS = /deduc|\bdesc|debit/;
+/** `Saldo de salário (líquido de faltas)` and `Total FGTS` are not totals of the document. */
+const OTHER_SUBJECT = /^saldo de|faltas|fgts|\bbase\b|ferias|\bhoras\b/;
+
+function getTotalNames({ label, amountWords }: Pair, section?: DocumentSection): TotalName[] {
+  if (OTHER_SUBJECT.test(label)) return [];
+  if (NET.test(label)) return ['net'];
+  if (!SUM.test(label)) return /^(?:valor )?bruto$/.test(label) ? ['gross'] : [];
+  if (GROSS.test(label)) return ['gross'];
+  if (DEDUCTIONS.test(label)) return ['deductions'];
+  if (amountWords.length > 1) return ['gross', 'deductions', 'net'];
+  return [section === 'deduction' ? 'deductions' : 'gross'];
+}
+
+/**
+ * The totals that `pair` states, or null when it is not a total. An unreadable total is present
+ * as undefined. A bare "Total" is the total of `section`.
+ */
+export function parseTotals(pair: Pair, section?: DocumentSection): DocumentTotals | null {
+  const names = getTotalNames(pair, section);
+  if (names.length === 0) return null;
+  const amountWords = names.length === 1 ? pair.amountWords.slice(-1) : pair.amountWords;
+  return Object.fromEntries(
+    names
+      .slice(0, amountWords.length)
+      .map((name, index) => [name, parseAmount(amountWords[index] ?? '') ?? undefined]),
+  );
+}
