@@ -5,5 +5,5 @@ import serveFiles from 'serve-handler';
 const port = Number(process.argv[2]);
 
 createServer((request, response) =>
-  serveFiles(request, response, { public: 'dist/preview' }),
+  serveFiles(request, response, { public: 'dev/dist' }),
 ).listen(port, '127.0.0.1');

@@ -1,0 +1,21 @@
+import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
+
+import type { CalculatorType } from '../engine';
+
+/** The three tabs, which are the routes of the drawer. */
+export type TabParams = {
+  Home: undefined;
+  History: undefined;
+  More: undefined;
+};
+
+/** The tabs and every screen that is pushed above them. */
+export type StackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Calculator: { type: CalculatorType };
+  Sources: undefined;
+};
+
+export interface ScreenProps<Name extends keyof StackParams> {
+  route: RouteProp<StackParams, Name>;
+}

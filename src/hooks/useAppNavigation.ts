@@ -1,0 +1,13 @@
+import {
+  useNavigation,
+  type NavigationProp,
+  type StackActionHelpers,
+} from '@react-navigation/native';
+
+import type { StackParams } from '../constants/routes';
+
+export type AppNavigation = NavigationProp<StackParams> & StackActionHelpers<StackParams>;
+
+export function useAppNavigation(): AppNavigation {
+  return useNavigation<AppNavigation>();
+}

@@ -1,0 +1,45 @@
+import { Nunito_400Regular } from '@expo-google-fonts/nunito/400Regular';
+import { Nunito_600SemiBold } from '@expo-google-fonts/nunito/600SemiBold';
+import { Nunito_700Bold } from '@expo-google-fonts/nunito/700Bold';
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useLayoutEffect } from 'react';
+import { useStore } from 'zustand';
+
+import { FONT_FAMILY } from '../constants/typography';
+import { useStores } from '../contexts/AppContext';
+import { i18n } from '../locales/i18n';
+import { useLanguage } from './useLanguage';
+
+const FONT_ASSETS = {
+  [FONT_FAMILY.regular]: Nunito_400Regular,
+  [FONT_FAMILY.semiBold]: Nunito_600SemiBold,
+  [FONT_FAMILY.bold]: Nunito_700Bold,
+  ...MaterialCommunityIcons.font,
+};
+
+/** Loads fonts and preferences behind the splash screen. Returns true once the app can render. */
+export function useStartup(): boolean {
+  const { preferences } = useStores();
+  const arePreferencesLoaded = useStore(preferences, (state) => state.isLoaded);
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const language = useLanguage();
+  const isReady = arePreferencesLoaded && (areFontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    void preferences.getState().load();
+  }, [preferences]);
+
+  useLayoutEffect(() => {
+    void i18n.changeLanguage(language);
+  }, [language]);
+
+  useEffect(() => {
+    if (isReady) {
+      SplashScreen.hide();
+    }
+  }, [isReady]);
+
+  return isReady;
+}

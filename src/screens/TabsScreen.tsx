@@ -1,0 +1,49 @@
+import { createDrawerNavigator } from '@react-navigation/drawer';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { DrawerContent } from '../components/navigation/DrawerContent';
+import { TabBar } from '../components/navigation/TabBar';
+import type { TabParams } from '../constants/routes';
+import { useAppTheme } from '../hooks/useAppTheme';
+import { useIsDrawerPermanent } from '../hooks/useIsDrawerPermanent';
+import { HomeScreen } from './HomeScreen';
+import { MoreScreen } from './MoreScreen';
+
+const Drawer = createDrawerNavigator<TabParams>();
+
+const PERMANENT_DRAWER_WIDTH = 280;
+
+/** The three tabs are drawer routes, each with the tab bar under it. */
+export function TabsScreen(): ReactElement {
+  const { colors } = useAppTheme();
+  const isPermanent = useIsDrawerPermanent();
+  return (
+    <Drawer.Navigator
+      drawerContent={(props) => <DrawerContent {...props} />}
+      screenLayout={({ route, children }) => (
+        <View style={styles.tab}>
+          {children}
+          <TabBar activeTab={route.name} />
+        </View>
+      )}
+      screenOptions={{
+        headerShown: false,
+        drawerType: isPermanent ? 'permanent' : 'front',
+        overlayColor: colors.backdrop,
+        drawerStyle: [
+          styles.drawer,
+          { backgroundColor: colors.header, width: isPermanent ? PERMANENT_DRAWER_WIDTH : '80%' },
+        ],
+      }}
+    >
+      <Drawer.Screen name="Home" component={HomeScreen} />
+      <Drawer.Screen name="More" component={MoreScreen} />
+    </Drawer.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  tab: { flex: 1 },
+  drawer: { borderTopRightRadius: 0, borderBottomRightRadius: 0, borderRightWidth: 0 },
+});

@@ -1,0 +1,4 @@
+/** What an entry point hands to `createApp`. */
+export interface Services {
+  getCurrentDate: () => Date;
+}

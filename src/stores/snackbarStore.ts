@@ -1,0 +1,20 @@
+import { createStore, type StoreApi } from 'zustand';
+
+export interface SnackbarMessage {
+  text: string;
+  action?: { label: string; onPress: () => void };
+}
+
+export interface SnackbarState {
+  message: SnackbarMessage | null;
+  show: (message: SnackbarMessage) => void;
+  dismiss: () => void;
+}
+
+export function createSnackbarStore(): StoreApi<SnackbarState> {
+  return createStore<SnackbarState>((set) => ({
+    message: null,
+    show: (message) => set({ message }),
+    dismiss: () => set({ message: null }),
+  }));
+}
