@@ -1,2 +1,50 @@
+export type * from './breakdown';
+export { calculateBreakdown } from './calculateBreakdown';
+export { MAXIMUM_VACATION_DAYS_WHEN_SELLING } from './calculators/vacation';
+export { addDays, getMonth, getYear, isIsoDate } from './calendar/isoDate';
+export { countMonthDays, type MonthDays } from './calendar/monthDays';
+export { calculateServiceLength, type ServiceLength } from './calendar/serviceLength';
+export * from './calendar/workweek';
 export * from './input';
 export * from './itemIds';
+export { findItem, ZERO_AMOUNT } from './items';
+export type * from './legalReferences';
+export {
+  addMoney,
+  compareMoney,
+  isZeroMoney,
+  parseMoney,
+  prorateMoney,
+  subtractMoney,
+  sumMoney,
+  toDecimalString,
+  ZERO_MONEY,
+  type Money,
+} from './money';
+export type * from './operands';
+export { DAYS_PER_MONTH } from './remuneration';
+export {
+  ALL_TABLES,
+  FIRST_TABLE_DATE,
+  getReferenceDate,
+  getTables,
+  LATEST_TABLE_VERSION,
+  LATEST_TABLES,
+} from './tables/tableLookup';
+export type * from './tables/taxTables';
+export { MAXIMUM_WAIVED_TAX } from './taxes/incomeTax';
+export {
+  getApplicableTerminationFields,
+  type TerminationField,
+} from './termination/applicableFields';
+export { BASE_NOTICE_DAYS, NOTICE_DAYS_PER_YEAR } from './termination/notice';
+export { REASON_RULES, type ReasonRules } from './termination/reasons';
+export { FULL_VACATION_DAYS } from './termination/vacation';
+export {
+  listAccruedVacationPeriods,
+  type AccruedVacationPeriods,
+  type VacationPeriod,
+} from './termination/vacationPeriods';
+export * from './validation/ranges';
+export { validateInput } from './validation/validateInput';
+export type * from './validation/validationError';

@@ -1,0 +1,68 @@
+import type { ItemOf, SimpleBreakdown } from '../breakdown';
+import { listCommonWarnings } from '../commonWarnings';
+import { parseHours, parseTotalMinutes } from '../hours';
+import type { HoursString, OvertimeInput } from '../input';
+import { calculateTotals, createItem, createItemSum } from '../items';
+import type { LegalReferenceId } from '../legalReferences';
+import { parseMoney, prorateMoney, toDecimalString } from '../money';
+import type { Sum } from '../operands';
+import { getReferenceDate, getTables } from '../tables/tableLookup';
+
+const OVERTIME_RULES = {
+  overtime50: { premiumPercent: 50, legalRefs: ['constitution:7:XVI', 'clt:59'] },
+  overtime100: { premiumPercent: 100, legalRefs: ['law605:9', 'clt:59'] },
+} satisfies Record<string, { premiumPercent: number; legalRefs: LegalReferenceId[] }>;
+
+function calculateOvertimePay<Id extends keyof typeof OVERTIME_RULES>(
+  id: Id,
+  hours: HoursString,
+  { monthlySalary, monthlyHours }: OvertimeInput,
+): ItemOf<Id> {
+  const { premiumPercent, legalRefs } = OVERTIME_RULES[id];
+  const { numerator, denominator } = parseHours(hours);
+  const salary = parseMoney(monthlySalary);
+  return createItem(
+    id,
+    'earning',
+    prorateMoney(salary, (100 + premiumPercent) * numerator, monthlyHours * 100 * denominator),
+    {
+      salary: toDecimalString(salary),
+      monthlyHours,
+      premiumPercent,
+      hours,
+      totalMinutes: parseTotalMinutes(hours),
+    },
+    legalRefs,
+  );
+}
+
+/** Lei 605 art. 7; Súmula 172 TST. */
+function calculateWeeklyRestPay(
+  base: Sum,
+  { workingDays, restDays }: OvertimeInput,
+): ItemOf<'weeklyRestPay'> {
+  return createItem(
+    'weeklyRestPay',
+    'earning',
+    prorateMoney(parseMoney(base.total), restDays, workingDays),
+    { base, workingDays, restDays },
+    ['law605:7', 'tstPrecedent:172'],
+  );
+}
+
+/** Every amount is before tax. */
+export function calculateOvertime(input: OvertimeInput): SimpleBreakdown {
+  const date = getReferenceDate(input);
+  const tables = getTables(date);
+  const overtimeItems = [
+    calculateOvertimePay('overtime50', input.hours50, input),
+    calculateOvertimePay('overtime100', input.hours100, input),
+  ];
+  const restPay = calculateWeeklyRestPay(createItemSum(overtimeItems), input);
+  return {
+    type: 'overtime',
+    ...calculateTotals([...overtimeItems, restPay]),
+    tableVersion: tables.version,
+    warnings: listCommonWarnings(input.monthlySalary, tables, date),
+  };
+}

@@ -1,0 +1,109 @@
+import type { ItemOf } from '../breakdown';
+import { createItem, createSum, getItemAmount, type OptionalItem } from '../items';
+import { applyPercent, parseMoney, toDecimalString, type Money } from '../money';
+import type { TerminationContext } from './context';
+
+/** Lei 8.036 art. 15. */
+const DEPOSIT_PERCENT = 8;
+
+/** The termination pay on which a deposit is due. */
+export interface DepositBases {
+  finalMonth: Money;
+  notice: Money;
+  /** Less its advance, whose deposit was made when the advance was paid. */
+  thirteenth: Money;
+}
+
+export interface FgtsItems {
+  fine: ItemOf<'fgtsFine'>;
+  infoItems: OptionalItem[];
+}
+
+function estimateBalance({ facts }: TerminationContext): ItemOf<'fgtsEstimate'> {
+  const { remuneration, serviceMonths } = facts;
+  return createItem(
+    'fgtsEstimate',
+    'info',
+    applyPercent(parseMoney(remuneration.total), DEPOSIT_PERCENT * serviceMonths),
+    { remuneration, percent: DEPOSIT_PERCENT, serviceMonths },
+    ['law8036:15'],
+  );
+}
+
+/** Lei 8.036 art. 18 §1. */
+function calculateFine({ input, rules }: TerminationContext, balance: Money): ItemOf<'fgtsFine'> {
+  const percent = rules.finePercent;
+  const isBalanceEstimated = input.fgtsBalance === undefined;
+  return createItem(
+    'fgtsFine',
+    'earning',
+    applyPercent(balance, percent),
+    { base: toDecimalString(balance), percent, isBalanceEstimated },
+    ['law8036:18:1', ...rules.legalRefs],
+  );
+}
+
+/** Lei 8.036 art. 18. An estimated balance already covers the final month. */
+function calculateDeposit(
+  { input }: TerminationContext,
+  { finalMonth, notice, thirteenth }: DepositBases,
+): ItemOf<'fgtsDeposit'> {
+  const isBalanceEstimated = input.fgtsBalance === undefined;
+  const base = createSum(
+    isBalanceEstimated ? [notice, thirteenth] : [finalMonth, notice, thirteenth],
+  );
+  return createItem(
+    'fgtsDeposit',
+    'info',
+    applyPercent(parseMoney(base.total), DEPOSIT_PERCENT),
+    { base, percent: DEPOSIT_PERCENT, isBalanceEstimated },
+    ['law8036:18'],
+  );
+}
+
+function calculateFineOnDeposit(
+  { rules }: TerminationContext,
+  deposit: ItemOf<'fgtsDeposit'>,
+): ItemOf<'fgtsFineOnDeposit'> {
+  const percent = rules.finePercent;
+  return createItem(
+    'fgtsFineOnDeposit',
+    'info',
+    applyPercent(getItemAmount(deposit), percent),
+    { base: deposit.amount, percent },
+    ['law8036:18:1'],
+  );
+}
+
+/** Lei 8.036 arts. 20 and 20-A: the birthday withdrawal option releases only the fines. */
+function calculateWithdrawal(
+  { input, rules }: TerminationContext,
+  deposits: Money[],
+  fines: Money[],
+): ItemOf<'fgtsWithdrawal'> {
+  const percent = rules.withdrawalPercent;
+  const hasBirthdayWithdrawal = input.hasBirthdayWithdrawal ?? false;
+  const base = createSum(hasBirthdayWithdrawal ? fines : [...deposits, ...fines]);
+  return createItem(
+    'fgtsWithdrawal',
+    'info',
+    applyPercent(parseMoney(base.total), percent),
+    { base, percent, hasBirthdayWithdrawal },
+    [hasBirthdayWithdrawal ? 'law8036:20-A' : 'law8036:20', ...rules.legalRefs],
+  );
+}
+
+export function calculateFgtsItems(context: TerminationContext, bases: DepositBases): FgtsItems {
+  const { fgtsBalance } = context.input;
+  const estimate = fgtsBalance === undefined ? estimateBalance(context) : undefined;
+  const balance = fgtsBalance === undefined ? getItemAmount(estimate) : parseMoney(fgtsBalance);
+  const fine = calculateFine(context, balance);
+  const deposit = calculateDeposit(context, bases);
+  const fineOnDeposit = calculateFineOnDeposit(context, deposit);
+  const withdrawal = calculateWithdrawal(
+    context,
+    [balance, getItemAmount(deposit)],
+    [getItemAmount(fine), getItemAmount(fineOnDeposit)],
+  );
+  return { fine, infoItems: [estimate, deposit, fineOnDeposit, withdrawal] };
+}
