@@ -27,7 +27,7 @@ const importZones = [
 ];
 
 module.exports = defineConfig([
-  globalIgnores(['**/dist', 'public', 'android', 'ios', '**/.expo']),
+  globalIgnores(['**/dist', '**/public', 'android', 'ios', '**/.expo']),
   expoConfig,
   {
     files: ['**/*.ts', '**/*.tsx'],

@@ -46,6 +46,7 @@ export function createApp(services: Services): ComponentType {
             <SafeAreaProvider>
               <KeyboardProvider>
                 <ThemedApp />
+                <services.TextReaderHost />
               </KeyboardProvider>
             </SafeAreaProvider>
           </GestureHandlerRootView>

@@ -10,6 +10,8 @@ export const TEST_DATE = new Date(2026, 5, 16, 10);
 export async function renderApp(overrides: Partial<Services> = {}) {
   const App = createApp({
     getCurrentDate: () => TEST_DATE,
+    textReader: { read: async () => [] },
+    TextReaderHost: () => null,
     ...overrides,
   });
   await renderAsync(<App />);

@@ -1,0 +1,114 @@
+import type { DocumentSection } from '../../../../documents';
+import { parseAmount } from '../amounts';
+import { type Box, getCenterY, isOnSameLine } from '../geometry';
+import { groupIntoRuns } from '../groupIntoRuns';
+import type { Fragment, Page } from '../page';
+import { isUnreadableAmount } from '../valueColumns';
+import { findOwner } from './findOwner';
+import { findSection, type Header, isHeaderText, isInReferenceColumn, toHeader } from './headers';
+import { buildLabels, type Label } from './labels';
+import { splitFragment } from './splitFragment';
+
+export interface Value {
+  /** Undefined when the amount is unreadable. */
+  number?: string;
+  section?: DocumentSection;
+}
+
+/** A label with the values that belong to it, from left to right. */
+export interface Entry {
+  label: string;
+  values: Value[];
+}
+
+const SECTIONS_BY_MARKER: Record<string, DocumentSection> = {
+  P: 'earning',
+  V: 'earning',
+  C: 'earning',
+  '+': 'earning',
+  D: 'deduction',
+  '-': 'deduction',
+  '−': 'deduction',
+  '(': 'deduction',
+};
+/** A column of its own that marks each row as an earning or a deduction. */
+const MARKER = /^\(?([PVCD])\)?$|^\(([-+])\)$/;
+/** Days, hours, twelfths and rates, as a reference column holds them, and a detached "R$". */
+const QUANTITY = /^(?:R[$S]|[\d.,:/ ]+(?:%|d|dias?|h|hs|horas?|avos)?|[^\p{L}\d]+|.)$/iu;
+
+const isAmount = ({ text }: Fragment): boolean => parseAmount(text) !== undefined;
+
+function isFirstAmountBeside(amount: Box, fragment: Box, fragments: Fragment[]): boolean {
+  const isBetween = (other: Box): boolean => fragment.left < other.left && other.left < amount.left;
+  return (
+    amount.left > fragment.left &&
+    isOnSameLine(amount, fragment) &&
+    !fragments.some(
+      (other) => isBetween(other) && isOnSameLine(other, fragment) && /\p{L}{3}/u.test(other.text),
+    )
+  );
+}
+
+/** "Descontos 245,68" in a summary is a label, though its word also heads a column. */
+function findHeaderFragments(fragments: Fragment[]): Fragment[] {
+  const amounts = fragments.filter(isAmount);
+  return fragments.filter(
+    (fragment) =>
+      isHeaderText(fragment.text) &&
+      !amounts.some((amount) => isFirstAmountBeside(amount, fragment, fragments)),
+  );
+}
+
+function sortInReadingOrder(labels: Label[]): Label[] {
+  const firstLines = labels.map((label) => ({
+    ...label,
+    bottom: label.top + label.lineHeight,
+    label,
+  }));
+  return groupIntoRuns(firstLines, () => true)
+    .sort((first, second) => getCenterY(first) - getCenterY(second))
+    .flatMap((row) => row.items.map(({ label }) => label));
+}
+
+function toValue(amount: Fragment, headers: Header[], fragments: Fragment[]): Value {
+  const { number, marker } = parseAmount(amount.text) ?? {};
+  const markerCell = fragments.find(
+    (fragment) => isOnSameLine(fragment, amount) && MARKER.test(fragment.text),
+  );
+  const headerSection = findSection(headers, amount);
+  const cellMarker = headerSection ? undefined : markerCell?.text.replace(/[()]/g, '');
+  return { number, section: SECTIONS_BY_MARKER[marker ?? cellMarker ?? ''] ?? headerSection };
+}
+
+/**
+ * Pairs the labels of a page with its amounts. `inheritedHeaders` are those of the previous page,
+ * for a table that continues without repeating them.
+ */
+export function findEntries(
+  page: Page,
+  inheritedHeaders: Header[],
+): { entries: Entry[]; headers: Header[] } {
+  const fragments = page.fragments.flatMap(splitFragment);
+  const headerFragments = findHeaderFragments(fragments);
+  const headers = [...inheritedHeaders, ...headerFragments.map(toHeader)];
+  const content = fragments.filter((fragment) => !headerFragments.includes(fragment));
+  const amounts = content
+    .filter((fragment) => isAmount(fragment) || isUnreadableAmount(fragment, content))
+    .sort((first, second) => first.left - second.left);
+  const labels = buildLabels(
+    content.filter((fragment) => !amounts.includes(fragment)),
+    amounts,
+    page.rules,
+  );
+  const owners = labels.filter(({ text }) => !QUANTITY.test(text));
+  const values = amounts
+    .filter((amount) => !isInReferenceColumn(headers, amount))
+    .map((amount) => ({ owner: findOwner(owners, amount, page.rules), amount }));
+  const entries = sortInReadingOrder(labels).map((label) => ({
+    label: label.text,
+    values: values
+      .filter(({ owner }) => owner === label)
+      .map(({ amount }) => toValue(amount, headers, content)),
+  }));
+  return { entries, headers };
+}
