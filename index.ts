@@ -2,10 +2,16 @@ import { registerRootComponent } from 'expo';
 import { File } from 'expo-file-system';
 
 import { createApp } from './src/App';
+import { ProBanner } from './src/components/pro/ProBanner';
+import { StoreBilling } from './src/services/billing/storeBilling';
+import { createPdfReportExporter } from './src/services/report/pdfReportExporter';
 import { createTextReader } from './src/services/textReader/createTextReader';
 
 registerRootComponent(
   createApp({
+    billing: new StoreBilling(),
+    AdSlot: ProBanner,
+    reportExporter: createPdfReportExporter(),
     getCurrentDate: () => new Date(),
     ...createTextReader((uri) => new File(uri)),
   }),

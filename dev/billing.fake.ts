@@ -17,6 +17,9 @@ export interface BillingScript {
   delayMs: number;
 }
 
+/** Where the development entry stores the script. Browser tests seed it. */
+export const BILLING_SCRIPT_KEY = 'dev/billingScript';
+
 export const FAKE_DISPLAY_PRICE = 'R$ 19,90';
 export const FAKE_PURCHASE_TOKEN = 'fake-purchase-token';
 
@@ -65,10 +68,14 @@ export class FakeBilling implements Billing {
     return () => this.listeners.delete(listener);
   }
 
+  protected async getScript(): Promise<BillingScript> {
+    return this.script;
+  }
+
   private async respond<Outcome>(
     getOutcome: (script: BillingScript) => Outcome,
   ): Promise<Outcome | { status: 'offline' | 'error' }> {
-    const { script } = this;
+    const script = await this.getScript();
     if (script.delayMs > 0) await new Promise((resolve) => setTimeout(resolve, script.delayMs));
     if (script.outcome === 'offline' || script.outcome === 'error') {
       return { status: script.outcome };

@@ -1,12 +1,33 @@
 import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
 
 import { createApp } from '../src/App';
+import { createPdfReportExporter } from '../src/services/report/pdfReportExporter';
 import { createTextReader } from '../src/services/textReader/createTextReader';
+import { AdPlaceholder } from './AdPlaceholder';
+import { BillingPanel } from './BillingPanel';
 import { fetchDocumentFile } from './fetchDocumentFile';
+import { PersistentFakeBilling } from './persistentBilling.fake';
+import { createBrowserReportExporter } from './reportExporter.fake';
 
-registerRootComponent(
-  createApp({
-    getCurrentDate: () => new Date(),
-    ...createTextReader(fetchDocumentFile),
-  }),
-);
+const billing = new PersistentFakeBilling({ delayMs: 700 });
+const createReportExporter = Platform.select({
+  native: createPdfReportExporter,
+  default: createBrowserReportExporter,
+});
+
+const App = createApp({
+  billing,
+  AdSlot: AdPlaceholder,
+  reportExporter: createReportExporter(),
+  getCurrentDate: () => new Date(),
+  ...createTextReader(fetchDocumentFile),
+});
+
+registerRootComponent(() => (
+  <>
+    <App />
+    {/* The exported preview, which the browser tests and screenshots use, has no panel. */}
+    {__DEV__ && <BillingPanel billing={billing} />}
+  </>
+));

@@ -35,7 +35,7 @@ function ThemedApp(): ReactElement | null {
 
 /** Returns the root component of one launch of the app. Each entry point hands in its `services`. */
 export function createApp(services: Services): ComponentType {
-  const context: AppContextValue = { services, stores: createStores() };
+  const context: AppContextValue = { services, stores: createStores(services) };
   void preventAutoHideAsync();
 
   return function App(): ReactElement {

@@ -14,6 +14,7 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Calculator: { type: CalculatorType };
   Sources: undefined;
+  Pro: undefined;
 };
 
 export interface ScreenProps<Name extends keyof StackParams> {

@@ -10,6 +10,7 @@ import { useStore } from 'zustand';
 import { FONT_FAMILY } from '../constants/typography';
 import { useStores } from '../contexts/AppContext';
 import { i18n } from '../locales/i18n';
+import { useEntitlementRefresh } from './useEntitlementRefresh';
 import { useLanguage } from './useLanguage';
 
 const FONT_ASSETS = {
@@ -19,13 +20,15 @@ const FONT_ASSETS = {
   ...MaterialCommunityIcons.font,
 };
 
-/** Loads fonts and preferences behind the splash screen. Returns true once the app can render. */
+/** Loads fonts and stored state behind the splash screen. Returns true once the app can render. */
 export function useStartup(): boolean {
   const { preferences } = useStores();
   const arePreferencesLoaded = useStore(preferences, (state) => state.isLoaded);
+  const isEntitlementLoaded = useEntitlementRefresh();
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const language = useLanguage();
-  const isReady = arePreferencesLoaded && (areFontsLoaded || fontError !== null);
+  const isReady =
+    arePreferencesLoaded && isEntitlementLoaded && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
     void preferences.getState().load();

@@ -8,6 +8,7 @@ import { ScreenLayout } from '../components/layouts/ScreenLayout';
 import { ScrollContent } from '../components/layouts/ScrollContent';
 import { WrappingRow } from '../components/layouts/WrappingRow';
 import { AppBar } from '../components/navigation/AppBar';
+import { FreeUserAd } from '../components/pro/FreeUserAd';
 import type { CalculatorType } from '../engine';
 
 const CARD_ROWS: CalculatorType[][] = [
@@ -19,7 +20,7 @@ const CARD_ROWS: CalculatorType[][] = [
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <ScreenLayout appBar={<AppBar leading="menu" title={t('appName')} />}>
+    <ScreenLayout appBar={<AppBar leading="menu" title={t('appName')} />} footer={<FreeUserAd />}>
       <ScrollContent
         hero={
           <HeroHeader>

@@ -11,6 +11,7 @@ import { ListRow } from '../components/lists/ListRow';
 import { RowList } from '../components/lists/RowList';
 import { PreferenceRows } from '../components/more/PreferenceRows';
 import { AppBar } from '../components/navigation/AppBar';
+import { ProRow } from '../components/pro/ProRow';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 
 export function MoreScreen(): ReactElement {
@@ -20,6 +21,7 @@ export function MoreScreen(): ReactElement {
     <ScreenLayout appBar={<AppBar leading="menu" title={t('common:tabs.More')} />}>
       <ScrollContent>
         <RowList>
+          <ProRow />
           <ListRow
             icon="scale-balance"
             title={t('common:sources')}

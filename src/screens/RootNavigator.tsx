@@ -4,6 +4,7 @@ import { useMemo, type ReactElement } from 'react';
 import { createStackNavigator } from '../components/navigation/createStackNavigator';
 import { createNavigationTheme } from '../constants/theme';
 import { useAppTheme } from '../hooks/useAppTheme';
+import { ProScreen } from './ProScreen';
 import { TabsScreen } from './TabsScreen';
 
 const Stack = createStackNavigator();
@@ -15,6 +16,7 @@ export function RootNavigator(): ReactElement {
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
       <Stack.Navigator id={undefined}>
         <Stack.Screen name="Tabs" component={TabsScreen} />
+        <Stack.Screen name="Pro" component={ProScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

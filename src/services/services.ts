@@ -1,9 +1,15 @@
 import type { ComponentType } from 'react';
 
+import type { Billing } from './billing/billing';
+import type { ReportExporter } from './report/reportExporter';
 import type { TextReader } from './textReader/textReader';
 
 /** What an entry point hands to `createApp`. */
 export interface Services {
+  billing: Billing;
+  /** The banner at the bottom of Home. A Pro user never sees it. */
+  AdSlot: ComponentType;
+  reportExporter: ReportExporter;
   getCurrentDate: () => Date;
   textReader: TextReader;
   /** Mounted once, for the life of the app; `textReader` runs inside it. */

@@ -1,16 +1,20 @@
 import type { StoreApi } from 'zustand';
 
+import type { Services } from '../services/services';
+import { createEntitlementStore, type EntitlementState } from './entitlementStore';
 import { createPreferencesStore, type PreferencesState } from './preferencesStore';
 import { createSnackbarStore, type SnackbarState } from './snackbarStore';
 
 export interface Stores {
+  entitlement: StoreApi<EntitlementState>;
   preferences: StoreApi<PreferencesState>;
   snackbar: StoreApi<SnackbarState>;
 }
 
 /** Creates the state of one launch of the app. */
-export function createStores(): Stores {
+export function createStores(services: Services): Stores {
   return {
+    entitlement: createEntitlementStore(services),
     preferences: createPreferencesStore(),
     snackbar: createSnackbarStore(),
   };

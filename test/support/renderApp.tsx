@@ -1,5 +1,7 @@
 import { renderAsync, screen } from '@testing-library/react-native';
 
+import { AdPlaceholder } from '../../dev/AdPlaceholder';
+import { FakeBilling } from '../../dev/billing.fake';
 import { createApp } from '../../src/App';
 import type { Services } from '../../src/services/services';
 
@@ -9,6 +11,9 @@ export const TEST_DATE = new Date(2026, 5, 16, 10);
 /** Launches the app on Home. Stored data outlives it, so a second call reopens the app. */
 export async function renderApp(overrides: Partial<Services> = {}) {
   const App = createApp({
+    billing: new FakeBilling(),
+    AdSlot: AdPlaceholder,
+    reportExporter: { exportReport: jest.fn() },
     getCurrentDate: () => TEST_DATE,
     textReader: { read: async () => [] },
     TextReaderHost: () => null,
@@ -16,4 +21,9 @@ export async function renderApp(overrides: Partial<Services> = {}) {
   });
   await renderAsync(<App />);
   await screen.findByRole('heading', { name: /Quanto você tem a receber|How much are you owed/ });
+}
+
+/** Launches the app for a user whose store account owns Pro. */
+export function renderProApp(overrides: Partial<Services> = {}) {
+  return renderApp({ billing: new FakeBilling({ ownership: 'owned' }), ...overrides });
 }

@@ -12,6 +12,7 @@ import { useAppTheme } from '../../hooks/useAppTheme';
 import { useIsDrawerPermanent } from '../../hooks/useIsDrawerPermanent';
 import { AppText } from '../layouts/AppText';
 import { IconAvatar } from '../layouts/IconAvatar';
+import { ProDrawerButton } from '../pro/ProDrawerButton';
 import { DrawerRow } from './DrawerRow';
 
 export function DrawerContent({ state, navigation }: DrawerContentComponentProps): ReactElement {
@@ -64,6 +65,7 @@ export function DrawerContent({ state, navigation }: DrawerContentComponentProps
         />
         <DrawerRow icon="scale-balance" label={t('sources')} onPress={() => openRoute('Sources')} />
       </ScrollView>
+      <ProDrawerButton onPress={() => openRoute('Pro')} />
     </View>
   );
 }

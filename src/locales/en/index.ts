@@ -1,2 +1,3 @@
 export { common } from './common';
 export { more } from './more';
+export { pro } from './pro';

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as v from 'valibot';
 
+import { timestampSchema } from './schemas/primitives';
 import { parseRecord, serializeRecord } from './storedRecord';
 
 const ENTITLEMENT_KEY = 'entitlement';
@@ -8,7 +9,7 @@ const ENTITLEMENT_KEY = 'entitlement';
 const entitlementSchema = v.object({
   isPro: v.boolean(),
   purchaseToken: v.nullable(v.string()),
-  lastVerifiedAt: v.pipe(v.string(), v.isoTimestamp()),
+  lastVerifiedAt: timestampSchema,
 });
 
 export type Entitlement = v.InferOutput<typeof entitlementSchema>;

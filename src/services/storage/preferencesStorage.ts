@@ -2,9 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as v from 'valibot';
 
 import { LANGUAGES } from '../../locales/languages';
+import { parseRecord, serializeRecord } from './storedRecord';
 
 const STORAGE_KEY = 'preferences';
-const FORMAT_VERSION = 1;
 
 export const LANGUAGE_PREFERENCES = ['system', ...LANGUAGES] as const;
 export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
@@ -13,12 +13,6 @@ const preferencesSchema = v.object({
   language: v.picklist(LANGUAGE_PREFERENCES),
   theme: v.picklist(THEME_PREFERENCES),
 });
-const recordSchema = v.pipe(
-  v.string(),
-  v.parseJson(),
-  v.object({ formatVersion: v.literal(FORMAT_VERSION), preferences: preferencesSchema }),
-);
-
 export type Preferences = v.InferOutput<typeof preferencesSchema>;
 
 export const DEFAULT_PREFERENCES: Preferences = { language: 'system', theme: 'system' };
@@ -26,13 +20,9 @@ export const DEFAULT_PREFERENCES: Preferences = { language: 'system', theme: 'sy
 /** Resolves with the defaults when the record is absent or unreadable, so the app always opens. */
 export async function loadPreferences(): Promise<Preferences> {
   const storedText = await AsyncStorage.getItem(STORAGE_KEY).catch(() => null);
-  const record = v.safeParse(recordSchema, storedText);
-  return record.success ? record.output.preferences : DEFAULT_PREFERENCES;
+  return parseRecord(storedText, preferencesSchema) ?? DEFAULT_PREFERENCES;
 }
 
 export function savePreferences(preferences: Preferences): Promise<void> {
-  return AsyncStorage.setItem(
-    STORAGE_KEY,
-    JSON.stringify({ formatVersion: FORMAT_VERSION, preferences }),
-  );
+  return AsyncStorage.setItem(STORAGE_KEY, serializeRecord(preferences));
 }
