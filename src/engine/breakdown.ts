@@ -46,6 +46,8 @@ export interface TerminationFacts {
   /** The notice that the length of service earns, whether or not the reason pays it. */
   noticeDays: number;
   paidNoticeDays: number;
+  /** The reason pays notice, but it was waived for a worker who has a new job. */
+  isNoticeForfeited: boolean;
   projectedEnd: IsoDate;
   /** The four month counts are calendar facts: the reason decides whether they are paid. */
   thirteenthMonths: number;

@@ -13,6 +13,7 @@ export {
   addMoney,
   compareMoney,
   isZeroMoney,
+  multiplyMoney,
   parseMoney,
   prorateMoney,
   subtractMoney,
@@ -28,6 +29,7 @@ export {
   FIRST_TABLE_DATE,
   getReferenceDate,
   getTables,
+  getTablesByVersion,
   LATEST_TABLE_VERSION,
   LATEST_TABLES,
 } from './tables/tableLookup';

@@ -86,7 +86,8 @@ export interface IncomeTaxCalculation {
 export interface OvertimeOperands {
   salary: DecimalString;
   monthlyHours: number;
-  premiumPercent: number;
+  /** What an overtime hour is worth in normal hours, such as `"1.5"`. */
+  multiplier: DecimalString;
   hours: HoursString;
   /** Present when `hours` is written as hours and minutes. */
   totalMinutes?: number;
@@ -198,7 +199,7 @@ export interface ItemOperands {
   fgtsEstimate: { remuneration: Remuneration; percent: number; serviceMonths: number };
   fgtsDeposit: { base: Sum; percent: number; isBalanceEstimated: boolean };
   fgtsFineOnDeposit: FineOperands;
-  fgtsWithdrawal: { base: Sum; percent: number; hasBirthdayWithdrawal: boolean };
+  fgtsWithdrawal: { base: Sum; percent: number; hasFine: boolean; hasBirthdayWithdrawal: boolean };
   latePaymentFine: { remuneration: Remuneration; deadline: IsoDate; paymentDate: IsoDate };
   earlyTerminationLiabilityCap: RemainingTermOperands;
   unemploymentEligibility: UnemploymentEligibility;

@@ -1,34 +1,34 @@
 import type { ItemOf, SimpleBreakdown } from '../breakdown';
 import { listCommonWarnings } from '../commonWarnings';
 import { parseHours, parseTotalMinutes } from '../hours';
-import type { HoursString, OvertimeInput } from '../input';
+import type { DecimalString, HoursString, OvertimeInput } from '../input';
 import { calculateTotals, createItem, createItemSum } from '../items';
 import type { LegalReferenceId } from '../legalReferences';
-import { parseMoney, prorateMoney, toDecimalString } from '../money';
+import { applyRate, parseMoney, prorateMoney, toDecimalString } from '../money';
 import type { Sum } from '../operands';
 import { getReferenceDate, getTables } from '../tables/tableLookup';
 
 const OVERTIME_RULES = {
-  overtime50: { premiumPercent: 50, legalRefs: ['constitution:7:XVI', 'clt:59'] },
-  overtime100: { premiumPercent: 100, legalRefs: ['law605:9', 'clt:59'] },
-} satisfies Record<string, { premiumPercent: number; legalRefs: LegalReferenceId[] }>;
+  overtime50: { multiplier: '1.5', legalRefs: ['constitution:7:XVI', 'clt:59'] },
+  overtime100: { multiplier: '2', legalRefs: ['law605:9', 'clt:59'] },
+} satisfies Record<string, { multiplier: DecimalString; legalRefs: LegalReferenceId[] }>;
 
 function calculateOvertimePay<Id extends keyof typeof OVERTIME_RULES>(
   id: Id,
   hours: HoursString,
   { monthlySalary, monthlyHours }: OvertimeInput,
 ): ItemOf<Id> {
-  const { premiumPercent, legalRefs } = OVERTIME_RULES[id];
+  const { multiplier, legalRefs } = OVERTIME_RULES[id];
   const { numerator, denominator } = parseHours(hours);
   const salary = parseMoney(monthlySalary);
   return createItem(
     id,
     'earning',
-    prorateMoney(salary, (100 + premiumPercent) * numerator, monthlyHours * 100 * denominator),
+    prorateMoney(applyRate(salary, multiplier), numerator, monthlyHours * denominator),
     {
       salary: toDecimalString(salary),
       monthlyHours,
-      premiumPercent,
+      multiplier,
       hours,
       totalMinutes: parseTotalMinutes(hours),
     },

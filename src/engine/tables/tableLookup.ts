@@ -21,6 +21,12 @@ export function getTables(date: IsoDate): TaxTables {
   return tables;
 }
 
+export function getTablesByVersion(version: string): TaxTables {
+  const tables = ALL_TABLES.find((candidate) => candidate.version === version);
+  if (!tables) throw new RangeError(`No tables have version "${version}".`);
+  return tables;
+}
+
 export function getUnemploymentTables(date: IsoDate): TaxTables {
   const tables = getTables(date);
   return date < tables.unemploymentValidFrom ? getTables(addDays(tables.validFrom, -1)) : tables;

@@ -6,6 +6,7 @@ import {
   type ServiceLength,
 } from '../calendar/serviceLength';
 import { TERMINATION_REASONS, type TerminationInput } from '../input';
+import { isNoticeForfeited } from './notice';
 import { getEffectiveReason, isNoticePaid, REASON_RULES } from './reasons';
 
 export type TerminationField = Exclude<keyof TerminationInput, 'type' | 'tableYear'>;
@@ -54,17 +55,16 @@ export function getChoiceFieldFlags(input: PartialInput): FieldFlags {
   const rules = reason && REASON_RULES[getEffectiveReason(reason, input.hasEarlyTerminationClause)];
   const isPaid = rules !== undefined && isNoticePaid(rules);
   const isUnserved = input.noticeMode !== 'worked';
-  const isWaived = isPaid && input.noticeMode === 'waived';
   const isOwed = rules?.notice === 'owed' && isUnserved;
   return {
     hasEarlyTerminationClause:
       reason !== undefined && REASON_RULES[reason].reasonWithClause !== undefined,
     fixedTermPlannedEnd: rules?.earlyEndBy !== undefined,
     noticeMode: isPaid || rules?.notice === 'owed',
-    hasNewJob: isWaived,
+    hasNewJob: isPaid && input.noticeMode === 'waived',
     isNoticeDeducted: isOwed,
     workedNoticeDays: isPaid
-      ? isUnserved && !(isWaived && input.hasNewJob)
+      ? isUnserved && !isNoticeForfeited(input, rules)
       : isOwed && input.isNoticeDeducted !== false,
     unjustifiedAbsences: rules?.hasProportionalItems !== false || isPeriodCompletedOnEndDate(input),
     thirteenthAdvance: !(input.isThirteenthPaid && hasDecemberEndDate(input)),

@@ -2,6 +2,7 @@ import type { BreakdownItem } from '../breakdown';
 import { createEnteredDeduction } from '../commonItems';
 import type { DecimalString, TerminationInput } from '../input';
 import { createItem, createItemSum, getItemAmount, ZERO_AMOUNT, type OptionalItem } from '../items';
+import type { LegalReferenceId } from '../legalReferences';
 import { subtractDownToZero } from '../money';
 import type { Sum } from '../operands';
 import { createIncomeTaxItem, listIncomeTaxLaws } from '../taxes/incomeTax';
@@ -16,6 +17,11 @@ export function getThirteenthAdvance(input: TerminationInput): DecimalString | u
   return input.isThirteenthPaid ? undefined : input.thirteenthAdvance;
 }
 
+function appendLegalRefs(item: BreakdownItem, legalRefs: LegalReferenceId[]): BreakdownItem {
+  return { ...item, legalRefs: [...item.legalRefs, ...legalRefs] };
+}
+
+/** The appended references exempt notice, vacation and indemnities from each tax. */
 function listFinalMonthTaxes(context: TerminationContext, income: Sum): BreakdownItem[] {
   const { dependents, alimony } = context.input;
   const { inss, incomeTax } = calculatePayrollTaxes(
@@ -23,7 +29,10 @@ function listFinalMonthTaxes(context: TerminationContext, income: Sum): Breakdow
     context.tables,
     context.incomeTaxTables,
   );
-  return [createInssItem(inss), createIncomeTaxItem(incomeTax)];
+  return [
+    appendLegalRefs(createInssItem(inss), ['law8212:28:9']),
+    appendLegalRefs(createIncomeTaxItem(incomeTax), ['law7713:6:V', 'stjPrecedent:386']),
+  ];
 }
 
 function calculateThirteenthTaxes(

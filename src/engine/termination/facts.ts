@@ -11,7 +11,12 @@ import type { TerminationInput } from '../input';
 import { calculateRemuneration } from '../remuneration';
 import type { TaxTables } from '../tables/taxTables';
 import { calculateExtraPay, countBalanceDays } from './finalMonth';
-import { calculateNoticeDays, countPaidNoticeDays, countProjectedDays } from './notice';
+import {
+  calculateNoticeDays,
+  countPaidNoticeDays,
+  countProjectedDays,
+  isNoticeForfeited,
+} from './notice';
 import { getEffectiveReason, REASON_RULES } from './reasons';
 import { countThirteenthMonths } from './thirteenth';
 
@@ -40,6 +45,7 @@ export function calculateFacts(input: TerminationInput, tables: TaxTables): Term
     balanceDays: countBalanceDays(input),
     noticeDays,
     paidNoticeDays,
+    isNoticeForfeited: isNoticeForfeited(input, rules),
     projectedEnd,
     thirteenthMonths,
     thirteenthMonthsOnNotice: countThirteenthMonths(input, projectedEnd) - thirteenthMonths,

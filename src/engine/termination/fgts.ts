@@ -88,7 +88,7 @@ function calculateWithdrawal(
     'fgtsWithdrawal',
     'info',
     applyPercent(parseMoney(base.total), percent),
-    { base, percent, hasBirthdayWithdrawal },
+    { base, percent, hasFine: rules.finePercent > 0, hasBirthdayWithdrawal },
     [hasBirthdayWithdrawal ? 'law8036:20-A' : 'law8036:20', ...rules.legalRefs],
   );
 }

@@ -25,12 +25,16 @@ function countWorkedNoticeDays(input: TerminationInput): number {
 }
 
 /** Súmula 276 TST: a waived notice is still paid, unless the worker has a new job. */
+export function isNoticeForfeited(input: Partial<TerminationInput>, rules: ReasonRules): boolean {
+  return isNoticePaid(rules) && input.noticeMode === 'waived' && input.hasNewJob === true;
+}
+
 export function countPaidNoticeDays(
   input: TerminationInput,
   rules: ReasonRules,
   noticeDays: number,
 ): number {
-  if (!isNoticePaid(rules) || (input.noticeMode === 'waived' && input.hasNewJob)) return 0;
+  if (!isNoticePaid(rules) || isNoticeForfeited(input, rules)) return 0;
   return noticeDays - countWorkedNoticeDays(input);
 }
 

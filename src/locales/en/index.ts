@@ -1,3 +1,13 @@
+export { benefitTexts } from './benefitTexts';
 export { common } from './common';
+export { deductionTexts } from './deductionTexts';
+export { earningTexts } from './earningTexts';
+export { inputSummary } from './inputSummary';
+export { itemLabels } from './itemLabels';
+export { legalSources } from './legalSources';
 export { more } from './more';
+export { nextSteps } from './nextSteps';
 export { pro } from './pro';
+export { resultNotices } from './resultNotices';
+export { units } from './units';
+export { validationErrors } from './validationErrors';

@@ -1,0 +1,70 @@
+// Both languages write numbers and dates the Brazilian way, as the employer's documents do.
+// Nothing here uses Intl, whose output differs between Hermes on iOS and on Android.
+import { enUS } from 'date-fns/locale/en-US';
+import { ptBR } from 'date-fns/locale/pt-BR';
+
+import {
+  parseMoney,
+  multiplyMoney,
+  toDecimalString,
+  type DecimalString,
+  type HoursString,
+  type IsoDate,
+} from '../engine';
+import { i18n } from '../locales/i18n';
+import type { Language } from '../locales/languages';
+
+const DATE_LOCALES = { 'pt-BR': ptBR, en: enUS };
+
+type MonthIndex = Parameters<typeof ptBR.localize.month>[0];
+
+/** `"1234.5"` becomes `R$ 1.234,50`. Fractions of a centavo are kept, and a negative starts with `−`. */
+export function formatMoney(amount: DecimalString): string {
+  const isNegative = amount.startsWith('-');
+  const [integerDigits = '', fractionDigits = ''] = amount.slice(isNegative ? 1 : 0).split('.');
+  const groupedDigits = integerDigits.replace(/\B(?=(\d{3})+$)/g, '.');
+  return `${isNegative ? '−' : ''}R$ ${groupedDigits},${fractionDigits.padEnd(2, '0')}`;
+}
+
+export function formatDecimal(value: DecimalString): string {
+  return value.replace('.', ',');
+}
+
+export function formatPercent(percent: number): string {
+  return `${formatDecimal(String(percent))}%`;
+}
+
+/** `"0.075"` becomes `7,5%`. */
+export function formatRate(rate: DecimalString): string {
+  return formatPercent(Number(toDecimalString(multiplyMoney(parseMoney(rate), 100))));
+}
+
+/** `"10.5"` becomes `10,5 h`, and `"10:20"` becomes `10 h 20 min`. */
+export function formatHours(hours: HoursString): string {
+  return hours.includes(':') ? `${hours.replace(':', ' h ')} min` : `${formatDecimal(hours)} h`;
+}
+
+export function formatTwelfths(count: number): string {
+  return `${count}/12`;
+}
+
+/** `dd/mm`. */
+export function formatDayAndMonth(date: IsoDate): string {
+  return `${date.slice(8, 10)}/${date.slice(5, 7)}`;
+}
+
+/** `dd/mm/yyyy`. */
+export function formatDate(date: IsoDate): string {
+  return `${formatDayAndMonth(date)}/${date.slice(0, 4)}`;
+}
+
+/** January is 1, and so is 13. */
+export function formatMonthName(month: number, language: Language): string {
+  return DATE_LOCALES[language].localize.month(((month - 1) % 12) as MonthIndex);
+}
+
+/** `"2026.1"` becomes `Tabelas 2026, v1`. */
+export function formatTableVersion(version: string, language: Language): string {
+  const [year = '', revision = ''] = version.split('.');
+  return i18n.t('tableVersion', { ns: 'resultNotices', lng: language, year, revision });
+}

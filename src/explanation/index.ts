@@ -1,0 +1,11 @@
+export type * from './calcResult';
+export type { Calculation } from './calculation';
+export { explainBreakdown, type ExplainOptions } from './explainBreakdown';
+export { explainValidationError } from './explainValidationError';
+export { formatDate, formatMoney, formatTableVersion } from './format';
+export { getItemLabel } from './items/explainItem';
+export {
+  listOfficialSources,
+  type OfficialSource,
+  type OfficialSourceGroup,
+} from './officialSources';

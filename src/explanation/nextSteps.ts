@@ -1,0 +1,77 @@
+import { findItem, REASON_RULES, type TerminationBreakdown } from '../engine';
+import type { NextStep } from './calcResult';
+import { formatDate, formatMoney } from './format';
+import { createLegalLinks } from './legalLinks';
+import type { Translator } from './translator';
+
+function createPaymentStep({ deadlines, facts }: TerminationBreakdown, t: Translator): NextStep {
+  return {
+    id: 'payment',
+    title: t.nextSteps('until', { date: formatDate(deadlines.payment) }),
+    description: t.nextSteps('payment', { fine: formatMoney(facts.remuneration.total) }),
+    date: deadlines.payment,
+    legalLinks: createLegalLinks(['clt:477:6', 'clt:477:8'], t),
+  };
+}
+
+function createFgtsStep({ items }: TerminationBreakdown, t: Translator): NextStep {
+  const withdrawal = findItem(items, 'fgtsWithdrawal');
+  const key = withdrawal?.operands.hasBirthdayWithdrawal ? 'fgts.birthday' : 'fgts.available';
+  return {
+    id: 'fgts',
+    title: t.nextSteps('fgts.title'),
+    description: withdrawal
+      ? t.nextSteps(key, { amount: formatMoney(withdrawal.amount) })
+      : t.nextSteps('fgts.unavailable'),
+    legalLinks: createLegalLinks(withdrawal?.legalRefs ?? ['law8036:20'], t),
+  };
+}
+
+/** Has a `date` only when the reason gives unemployment insurance. */
+function createUnemploymentStep(
+  { deadlines, facts }: TerminationBreakdown,
+  t: Translator,
+): NextStep {
+  const step = {
+    id: 'unemployment' as const,
+    title: t.nextSteps('unemployment.title'),
+    legalLinks: createLegalLinks(['law7998:3'], t),
+  };
+  if (!REASON_RULES[facts.effectiveReason].hasUnemploymentInsurance) {
+    return { ...step, description: t.benefitTexts(`eligibility.reasons.${facts.effectiveReason}`) };
+  }
+  const description = t.nextSteps('unemployment.window', {
+    start: formatDate(deadlines.unemploymentRequestStart),
+    end: formatDate(deadlines.unemploymentRequestEnd),
+  });
+  return { ...step, description, date: deadlines.unemploymentRequestEnd };
+}
+
+function createDocumentsStep(t: Translator): NextStep {
+  return {
+    id: 'documents',
+    title: t.nextSteps('documents.title'),
+    description: t.nextSteps('documents.description'),
+    legalLinks: [],
+  };
+}
+
+function createClaimStep({ deadlines }: TerminationBreakdown, t: Translator): NextStep {
+  return {
+    id: 'claim',
+    title: t.nextSteps('until', { date: formatDate(deadlines.claim) }),
+    description: t.nextSteps('claim'),
+    date: deadlines.claim,
+    legalLinks: createLegalLinks(['clt:11'], t),
+  };
+}
+
+export function listNextSteps(breakdown: TerminationBreakdown, t: Translator): NextStep[] {
+  return [
+    createPaymentStep(breakdown, t),
+    createFgtsStep(breakdown, t),
+    createUnemploymentStep(breakdown, t),
+    createDocumentsStep(t),
+    createClaimStep(breakdown, t),
+  ];
+}

@@ -1,0 +1,51 @@
+import type { legalSources as portuguese } from '../pt-BR/legalSources';
+import type { Translation } from '../translation';
+
+export const legalSources: Translation<typeof portuguese> = {
+  precedent: '{{court}} Súmula {{number}}',
+  groups: {
+    labor: 'Labor law',
+    taxes: 'INSS and income tax',
+    tables: 'Tables and figures',
+    courts: 'Court precedents',
+  },
+  labels: {
+    constitution: 'Constitution',
+    inssTable: 'INSS table',
+    incomeTaxTable: 'Income tax table',
+    unemploymentTable: 'Unemployment insurance table',
+    unemploymentFaq: 'Unemployment insurance questions',
+    tstPrecedent: 'TST precedents',
+    stjPrecedent: 'STJ precedents',
+  },
+  descriptions: {
+    constitution: 'Basic rights of workers',
+    clt: 'Termination, notice, vacation and overtime',
+    law12506: 'Three extra days of notice a year',
+    law4090: 'The right to the 13th salary',
+    law4749: 'The two installments of the 13th salary',
+    law8036: 'FGTS: deposits, fine and withdrawal',
+    law7998: 'Who gets unemployment insurance, and how much',
+    law605: 'Paid weekly rest and holidays',
+    amendment141: 'A shorter workweek, with two days off',
+    decree13173: 'Dates of the new workweek',
+    law8212: 'The INSS contribution and its exemptions',
+    law8213: 'Family allowance',
+    law7713: 'Indemnities exempt from tax',
+    law9250: 'Income tax deductions and reduction',
+    law9430: 'Tax of up to R$ 10 is not withheld',
+    law11482: 'Income tax brackets',
+    cosit209: 'Tax on the third of sold vacation days',
+    inssTable: 'Contribution brackets, on the INSS site',
+    incomeTaxTable: 'Brackets and deductions, on the Receita Federal site',
+    unemploymentTable: 'Brackets and ceiling of the installments',
+    unemploymentFaq: 'How and when to request it',
+    tstPrecedent: 'Settled rulings of the Superior Labor Court',
+    stjPrecedent: 'Vacation paid on termination is not taxed',
+  },
+  tableActs: {
+    minimumWage: 'Minimum wage for {{year}}',
+    incomeTax: 'Income tax table from {{date}}',
+    reduction: 'No tax on income of up to {{limit}}',
+  },
+};

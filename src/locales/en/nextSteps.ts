@@ -1,0 +1,29 @@
+import type { nextSteps as portuguese } from '../pt-BR/nextSteps';
+import type { Translation } from '../translation';
+
+export const nextSteps: Translation<typeof portuguese> = {
+  until: 'By {{date}}',
+  payment:
+    'Deadline for the employer to pay and hand over the documents. If it is late, it owes you a fine of {{fine}}.',
+  fgts: {
+    title: 'FGTS',
+    available:
+      'You may withdraw up to {{amount}}. Request it in the FGTS app once the employer reports that you left.',
+    birthday:
+      'With the birthday withdrawal, you get only the fine: up to {{amount}}. Request it in the FGTS app.',
+    unavailable:
+      'In your case there is no withdrawal now. The balance stays yours and keeps earning interest.',
+  },
+  unemployment: {
+    title: 'Unemployment insurance',
+    window:
+      'You may be eligible. Request it from {{start}} to {{end}}, in the Carteira de Trabalho Digital app or at a Sine office.',
+  },
+  documents: {
+    title: 'What to bring',
+    description:
+      'To talk to HR, a union or a lawyer: this calculation, the termination document, the notice letter, your last payslips, your work card and your FGTS statement.',
+  },
+  claim:
+    'Two-year deadline to claim in the labor court. A claim reaches back only five years from its filing, so do not leave it to the end.',
+};

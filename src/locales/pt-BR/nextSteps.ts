@@ -1,0 +1,24 @@
+export const nextSteps = {
+  until: 'Até {{date}}',
+  payment:
+    'Prazo para a empresa pagar e entregar os documentos. Se atrasar, ela deve a você uma multa de {{fine}}.',
+  fgts: {
+    title: 'FGTS',
+    available:
+      'Você pode sacar até {{amount}}. Peça no app FGTS, depois que a empresa informar a sua saída.',
+    birthday: 'Com o saque-aniversário, você saca só a multa: até {{amount}}. Peça no app FGTS.',
+    unavailable: 'No seu caso não há saque agora. O saldo continua seu e fica rendendo na conta.',
+  },
+  unemployment: {
+    title: 'Seguro-desemprego',
+    window:
+      'Você pode ter direito. Peça de {{start}} a {{end}}, no app Carteira de Trabalho Digital ou em um posto do Sine.',
+  },
+  documents: {
+    title: 'O que levar',
+    description:
+      'Para falar com o RH, o sindicato ou um advogado: este cálculo, o termo de rescisão, o aviso prévio, os últimos holerites, a carteira de trabalho e o extrato do FGTS.',
+  },
+  claim:
+    'Prazo de dois anos para cobrar na Justiça do Trabalho. A ação só alcança os cinco anos anteriores a ela, então não deixe para o fim.',
+} as const;

@@ -1,0 +1,32 @@
+export const validationErrors = {
+  required: 'Preencha este campo.',
+  invalidAmount: 'Digite um valor em reais, como 3.000,00.',
+  invalidDate: 'Essa data não existe. Use dia, mês e ano, como 15/03/2024.',
+  invalidHours: 'Digite as horas como 10, 10,5 ou 10:30.',
+  invalidOption: 'Escolha uma das opções.',
+  amountNotPositive: 'O salário precisa ser maior que zero.',
+  amountNegative: 'O valor não pode ser negativo.',
+  amountTooHigh: 'O valor pode ser de no máximo {{maximum}}.',
+  integerOutOfRange: 'Use um número inteiro de {{minimum}} a {{maximum}}.',
+  hoursTooHigh: 'Informe no máximo {{maximum}} horas no mês.',
+  tooManySalaries: 'Informe no máximo {{maximum}} salários.',
+  dateBeforeTables: 'O app só calcula datas a partir de {{minimum}}.',
+  hireDateTooEarly: 'Confira o ano: a admissão precisa ser a partir de {{minimum}}.',
+  hireDateInFuture: 'A admissão não pode ser depois de hoje.',
+  endDateBeforeHireDate: 'O último dia não pode ser antes da admissão ({{hireDate}}).',
+  endDateTooLate: 'O último dia pode ser até {{maximum}}, daqui a {{dayCount}} dias.',
+  tooManyVacationPeriods_zero: 'Só há férias vencidas depois de um ano de empresa.',
+  tooManyVacationPeriods_one:
+    'Com essas datas, você pode ter no máximo {{count}} período de férias vencidas.',
+  tooManyVacationPeriods_other:
+    'Com essas datas, você pode ter no máximo {{count}} períodos de férias vencidas.',
+  usedDaysWithoutPeriod: 'Só informe dias já usados se você tiver um período de férias vencidas.',
+  plannedEndNotAfterEndDate: 'O fim previsto precisa ser depois do último dia ({{endDate}}).',
+  plannedEndTooLate: 'Um contrato com prazo dura no máximo dois anos: até {{maximum}}.',
+  paymentBeforeEndDate: 'O pagamento não pode ser antes do último dia ({{endDate}}).',
+  thirteenthPaidOutsideDecember:
+    'Essa opção só vale para saída em dezembro. Nos outros meses, informe o que recebeu como adiantamento.',
+  deductionsAboveSalary: 'Com o INSS e o imposto, os descontos passam do salário em {{excess}}.',
+  firstInstallmentTooHigh: 'A primeira parcela não pode ser maior que o 13º inteiro ({{maximum}}).',
+  tooManyMonthDays: 'Dias úteis e de descanso, somados, não podem passar de {{maximum}}.',
+} as const;
