@@ -6,15 +6,7 @@ import { calculateUnemployment } from './calculators/unemployment';
 import { calculateVacation } from './calculators/vacation';
 import type { CalcInput, TerminationInput } from './input';
 import { calculateTermination } from './termination/calculateTermination';
-import { validateInput } from './validation/validateInput';
-
-function assertValidInput(input: CalcInput): void {
-  const errors = validateInput(input);
-  if (errors.length === 0) return;
-  // The message names no value, because an error can reach a crash log.
-  const details = errors.map(({ field, code }) => `${field}: ${code}`).join(', ');
-  throw new RangeError(`Cannot calculate input of type "${input.type}" (${details}).`);
-}
+import { assertValidInput } from './validation/validateInput';
 
 /** Throws a `RangeError` that names the invalid fields when `validateInput` rejects `input`. */
 export function calculateBreakdown(input: TerminationInput): TerminationBreakdown;

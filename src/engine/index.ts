@@ -23,6 +23,9 @@ export {
   type Money,
 } from './money';
 export type * from './operands';
+export * from './planning/compareWaysToLeave';
+export type { GainType } from './planning/entitlements';
+export * from './planning/findUpcomingGains';
 export { DAYS_PER_MONTH } from './remuneration';
 export {
   ALL_TABLES,

@@ -31,3 +31,11 @@ export function validateInput(input: PartialCalcInput, currentDate?: IsoDate): V
       return [{ field: 'type', code: 'invalidOption', params: {} }];
   }
 }
+
+export function assertValidInput(input: PartialCalcInput, currentDate?: IsoDate): void {
+  const errors = validateInput(input, currentDate);
+  if (errors.length === 0) return;
+  // The message names no value, because an error can reach a crash log.
+  const details = errors.map(({ field, code }) => `${field}: ${code}`).join(', ');
+  throw new RangeError(`Cannot calculate input of type "${input.type}" (${details}).`);
+}
