@@ -8,6 +8,7 @@ const LAYERS = [
   ['components'],
   ['hooks', 'contexts'],
   ['stores'],
+  ['forms'],
   ['services'],
   ['documents'],
   ['explanation'],

@@ -1,7 +1,7 @@
 export type * from './breakdown';
 export { calculateBreakdown } from './calculateBreakdown';
 export { MAXIMUM_VACATION_DAYS_WHEN_SELLING } from './calculators/vacation';
-export { addDays, getMonth, getYear, isIsoDate } from './calendar/isoDate';
+export { addDays, getDayOfMonth, getMonth, getYear, isIsoDate } from './calendar/isoDate';
 export { countMonthDays, type MonthDays } from './calendar/monthDays';
 export { calculateServiceLength, type ServiceLength } from './calendar/serviceLength';
 export * from './calendar/workweek';
@@ -43,7 +43,7 @@ export {
   type TerminationField,
 } from './termination/applicableFields';
 export { BASE_NOTICE_DAYS, NOTICE_DAYS_PER_YEAR } from './termination/notice';
-export { REASON_RULES, type ReasonRules } from './termination/reasons';
+export { getEffectiveReason, REASON_RULES, type ReasonRules } from './termination/reasons';
 export { FULL_VACATION_DAYS } from './termination/vacation';
 export {
   listAccruedVacationPeriods,

@@ -4,6 +4,8 @@ import { enUS } from 'date-fns/locale/en-US';
 import { ptBR } from 'date-fns/locale/pt-BR';
 
 import {
+  getMonth,
+  getYear,
   parseMoney,
   multiplyMoney,
   toDecimalString,
@@ -61,6 +63,13 @@ export function formatDate(date: IsoDate): string {
 /** January is 1, and so is 13. */
 export function formatMonthName(month: number, language: Language): string {
   return DATE_LOCALES[language].localize.month(((month - 1) % 12) as MonthIndex);
+}
+
+/** `Junho de 2026`. */
+export function formatMonthAndYear(date: IsoDate, language: Language): string {
+  const name = formatMonthName(getMonth(date), language);
+  const month = name.charAt(0).toUpperCase() + name.slice(1);
+  return i18n.t('monthAndYear', { lng: language, month, year: getYear(date) });
 }
 
 /** `"2026.1"` becomes `Tabelas 2026, v1`. */

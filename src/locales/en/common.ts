@@ -6,11 +6,13 @@ export const common: Translation<typeof portuguese> = {
   back: 'Back',
   close: 'Close',
   cancel: 'Cancel',
+  confirm: 'Confirm',
   understood: 'Got it',
   openMenu: 'Open menu',
   sources: 'Official sources and notices',
   linkFailed: 'The browser could not be opened.',
   disclaimer: 'An estimate for guidance; not an official calculation.',
+  monthAndYear: '{{month}} {{year}}',
   tabs: { Home: 'Home', History: 'History', More: 'More' },
   home: {
     headline: 'How much are you owed?',

@@ -20,7 +20,7 @@ export const more: Translation<typeof portuguese> = {
     title: 'We are not the government',
     text: 'Acerto Certo is independent of all government bodies. It does not replace an official calculation or advice from a union, a lawyer or an accountant.',
   },
-  appVersion: 'Version {{version}}',
+  appVersion: 'Version {{version}} · {{tables}}',
   notices: {
     title: 'What the app does not calculate',
     otherWorkers: {

@@ -3,11 +3,13 @@ export const common = {
   back: 'Voltar',
   close: 'Fechar',
   cancel: 'Cancelar',
+  confirm: 'Confirmar',
   understood: 'Entendi',
   openMenu: 'Abrir menu',
   sources: 'Fontes oficiais e avisos',
   linkFailed: 'Não foi possível abrir o navegador.',
   disclaimer: 'Estimativa para orientação; não é cálculo oficial.',
+  monthAndYear: '{{month}} de {{year}}',
   tabs: { Home: 'Início', History: 'Histórico', More: 'Mais' },
   home: {
     headline: 'Quanto você tem a receber?',

@@ -17,7 +17,7 @@ export const more = {
     title: 'Não somos do governo',
     text: 'O Acerto Certo não tem ligação com nenhum órgão público. Ele não substitui o cálculo oficial nem a orientação do sindicato, de um advogado ou de um contador.',
   },
-  appVersion: 'Versão {{version}}',
+  appVersion: 'Versão {{version}} · {{tables}}',
   notices: {
     title: 'O que o app não calcula',
     otherWorkers: {
