@@ -51,5 +51,9 @@ export const DARK_PALETTE: Palette = {
   backdrop: 'rgba(0, 0, 0, 0.6)',
 };
 
-/** The segments of a chart, in order. They are the same in both themes. */
-export const CHART_COLORS = [BRAND_COLOR, '#E8A21C', '#2E9E6B', '#D9594C', '#7C8B99'] as const;
+const CHART_COLORS = [BRAND_COLOR, '#E8A21C', '#2E9E6B', '#D9594C', '#7C8B99'];
+
+/** The color of a chart's segment at `index`. It is the same in both themes. */
+export function getChartColor(index: number): string {
+  return CHART_COLORS[index] ?? BRAND_COLOR;
+}

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
 
-import type { CalculatorType } from '../engine';
+import type { CalculatorType, PartialCalcInput } from '../engine';
+import type { Calculation } from '../explanation';
 
 /** The three tabs, which are the routes of the drawer. */
 export type TabParams = {
@@ -12,7 +13,8 @@ export type TabParams = {
 /** The tabs and every screen that is pushed above them. */
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  Calculator: { type: CalculatorType };
+  Calculator: { type: CalculatorType; prefill?: PartialCalcInput };
+  Result: { calculation: Calculation };
   Sources: undefined;
   Pro: undefined;
 };

@@ -12,10 +12,14 @@ import { RowList } from '../components/lists/RowList';
 import { PreferenceRows } from '../components/more/PreferenceRows';
 import { AppBar } from '../components/navigation/AppBar';
 import { ProRow } from '../components/pro/ProRow';
+import { LATEST_TABLE_VERSION } from '../engine';
+import { formatTableVersion } from '../explanation';
 import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useLanguage } from '../hooks/useLanguage';
 
 export function MoreScreen(): ReactElement {
   const { t } = useTranslation(['more', 'common']);
+  const tables = formatTableVersion(LATEST_TABLE_VERSION, useLanguage());
   const navigation = useAppNavigation();
   return (
     <ScreenLayout appBar={<AppBar leading="menu" title={t('common:tabs.More')} />}>
@@ -50,7 +54,7 @@ export function MoreScreen(): ReactElement {
           />
         </RowList>
         <AppText variant="bodySmall" color="secondaryText" style={styles.version}>
-          {t('appVersion', { version: Constants.expoConfig?.version ?? '' })}
+          {t('appVersion', { version: Constants.expoConfig?.version ?? '', tables })}
         </AppText>
       </ScrollContent>
     </ScreenLayout>

@@ -4,7 +4,10 @@ import { useMemo, type ReactElement } from 'react';
 import { createStackNavigator } from '../components/navigation/createStackNavigator';
 import { createNavigationTheme } from '../constants/theme';
 import { useAppTheme } from '../hooks/useAppTheme';
+import { CalculatorScreen } from './CalculatorScreen';
 import { ProScreen } from './ProScreen';
+import { ResultScreen } from './ResultScreen';
+import { SourcesScreen } from './SourcesScreen';
 import { TabsScreen } from './TabsScreen';
 
 const Stack = createStackNavigator();
@@ -16,6 +19,9 @@ export function RootNavigator(): ReactElement {
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
       <Stack.Navigator id={undefined}>
         <Stack.Screen name="Tabs" component={TabsScreen} />
+        <Stack.Screen name="Calculator" component={CalculatorScreen} />
+        <Stack.Screen name="Result" component={ResultScreen} />
+        <Stack.Screen name="Sources" component={SourcesScreen} />
         <Stack.Screen name="Pro" component={ProScreen} />
       </Stack.Navigator>
     </NavigationContainer>

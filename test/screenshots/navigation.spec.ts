@@ -22,3 +22,8 @@ defineScene('more-theme', async (page) => {
   await openMore(page);
   await page.getByRole('button', { name: i18n.t('more:theme.title') }).click();
 });
+
+defineScene('sources', async (page) => {
+  await openMore(page);
+  await page.getByRole('button', { name: i18n.t('sources') }).click();
+});

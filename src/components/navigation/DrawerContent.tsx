@@ -7,9 +7,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CALCULATOR_ICONS } from '../../constants/icons';
 import { SPACING } from '../../constants/spacing';
-import { CALCULATOR_TYPES } from '../../engine';
+import { CALCULATOR_TYPES, LATEST_TABLE_VERSION } from '../../engine';
+import { formatTableVersion } from '../../explanation';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { useIsDrawerPermanent } from '../../hooks/useIsDrawerPermanent';
+import { useLanguage } from '../../hooks/useLanguage';
 import { AppText } from '../layouts/AppText';
 import { IconAvatar } from '../layouts/IconAvatar';
 import { ProDrawerButton } from '../pro/ProDrawerButton';
@@ -18,6 +20,7 @@ import { DrawerRow } from './DrawerRow';
 export function DrawerContent({ state, navigation }: DrawerContentComponentProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const language = useLanguage();
   const insets = useSafeAreaInsets();
   const isOpen = useDrawerStatus() === 'open';
   const isVisible = useIsDrawerPermanent() || isOpen;
@@ -39,6 +42,9 @@ export function DrawerContent({ state, navigation }: DrawerContentComponentProps
           <View style={styles.names}>
             <AppText variant="titleLarge" color="onHeader">
               {t('appName')}
+            </AppText>
+            <AppText variant="bodySmall" color="onHeader">
+              {formatTableVersion(LATEST_TABLE_VERSION, language)}
             </AppText>
           </View>
         </View>

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native-paper';
+
+import type { IconName } from '../../constants/icons';
+import { MIN_TOUCH_SIZE, RADIUS } from '../../constants/spacing';
+
+/** The floating label has one line, which must fit a 320 dp screen. */
+const MAX_FONT_SCALE = 1.3;
+
+export interface InputAction {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+}
+
+export interface OutlinedInputProps extends Omit<TextInputProps, 'label' | 'right'> {
+  label?: string;
+  /** An icon button at the end of the input. */
+  action?: InputAction;
+}
+
+/** Paper's outlined input. Keyboards neither correct nor autofill what is typed in it. */
+export function OutlinedInput({ action, ...inputProps }: OutlinedInputProps): ReactElement {
+  return (
+    <TextInput
+      mode="outlined"
+      aria-label={inputProps.label}
+      autoComplete="off"
+      autoCorrect={false}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      outlineStyle={styles.outline}
+      right={
+        action && (
+          <TextInput.Icon
+            icon={action.icon}
+            accessibilityLabel={action.label}
+            forceTextInputFocus={false}
+            onPress={action.onPress}
+            style={styles.action}
+          />
+        )
+      }
+      {...inputProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  outline: { borderRadius: RADIUS.tag },
+  action: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, borderRadius: MIN_TOUCH_SIZE / 2 },
+});

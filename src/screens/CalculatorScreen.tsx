@@ -1,0 +1,52 @@
+import type { ComponentType, ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
+
+import { NetSalaryForm } from '../components/calculators/NetSalaryForm';
+import { OvertimeForm } from '../components/calculators/OvertimeForm';
+import { TerminationForm } from '../components/calculators/TerminationForm';
+import { ThirteenthForm } from '../components/calculators/ThirteenthForm';
+import { UnemploymentForm } from '../components/calculators/UnemploymentForm';
+import { VacationForm } from '../components/calculators/VacationForm';
+import { CalculateBar } from '../components/forms/CalculateBar';
+import { CalculatorAppBar } from '../components/forms/CalculatorAppBar';
+import { ScreenLayout } from '../components/layouts/ScreenLayout';
+import { ScrollContent } from '../components/layouts/ScrollContent';
+import type { ScreenProps } from '../constants/routes';
+import type { CalcInput, CalculatorType } from '../engine';
+import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useCalculate } from '../hooks/useCalculate';
+import { useCalculatorForm } from '../hooks/useCalculatorForm';
+
+const FORMS: Record<CalculatorType, ComponentType> = {
+  termination: TerminationForm,
+  unemployment: UnemploymentForm,
+  net: NetSalaryForm,
+  vacation: VacationForm,
+  thirteenth: ThirteenthForm,
+  overtime: OvertimeForm,
+};
+
+export function CalculatorScreen({ route }: ScreenProps<'Calculator'>): ReactElement {
+  const { type, prefill } = route.params;
+  const navigation = useAppNavigation();
+  const calculate = useCalculate();
+  const form = useCalculatorForm(type, prefill);
+  const Form = FORMS[type];
+
+  function showResult(input: CalcInput): void {
+    navigation.navigate('Result', { calculation: calculate(input) });
+  }
+
+  return (
+    <FormProvider {...form}>
+      <ScreenLayout
+        appBar={<CalculatorAppBar type={type} />}
+        footer={<CalculateBar onSubmit={showResult} />}
+      >
+        <ScrollContent>
+          <Form />
+        </ScrollContent>
+      </ScreenLayout>
+    </FormProvider>
+  );
+}
