@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { SHORT_NOTICE_FORM_LINES } from '../../../test/fixtures/documentLines';
 import { checkTotals } from './checkTotals';
