@@ -1,3 +1,6 @@
+export { compareDocument, isReadingDoubtful } from './comparison/compareDocument';
+export { canAcknowledge } from './comparison/docLines';
+export * from './comparison/recalculation';
 export * from './documentCheck';
 export * from './documentItems';
 export * from './parsing/checkTotals';

@@ -1,7 +1,14 @@
 export type * from './breakdown';
 export { calculateBreakdown } from './calculateBreakdown';
 export { MAXIMUM_VACATION_DAYS_WHEN_SELLING } from './calculators/vacation';
-export { addDays, getDayOfMonth, getMonth, getYear, isIsoDate } from './calendar/isoDate';
+export {
+  addDays,
+  countDaysInMonth,
+  getDayOfMonth,
+  getMonth,
+  getYear,
+  isIsoDate,
+} from './calendar/isoDate';
 export { countMonthDays, type MonthDays } from './calendar/monthDays';
 export { calculateServiceLength, type ServiceLength } from './calendar/serviceLength';
 export * from './calendar/workweek';
@@ -16,6 +23,7 @@ export {
   multiplyMoney,
   parseMoney,
   prorateMoney,
+  subtractDownToZero,
   subtractMoney,
   sumMoney,
   toDecimalString,
@@ -38,6 +46,7 @@ export {
 } from './tables/tableLookup';
 export type * from './tables/taxTables';
 export { MAXIMUM_WAIVED_TAX } from './taxes/incomeTax';
+export { calculatePayrollTaxes } from './taxes/payrollTaxes';
 export {
   getApplicableTerminationFields,
   type TerminationField,

@@ -1,6 +1,12 @@
-import type { DecimalString } from '../../engine';
-import { fromCentavos, sumCentavos, toCentavos } from '../centavos';
+import {
+  isZeroMoney,
+  subtractMoney,
+  toDecimalString,
+  type DecimalString,
+  type Money,
+} from '../../engine';
 import type { DocumentSection } from '../documentItems';
+import { sumValues } from '../lineValues';
 import type { DocumentTotals, ParsedLine } from './parsedDocument';
 
 export interface TotalMismatch {
@@ -18,22 +24,26 @@ export interface TotalsCheck {
 
 type SummedLine = Pick<ParsedLine, 'value' | 'section'>;
 
-function sumSection(lines: SummedLine[], section: DocumentSection): number {
-  return sumCentavos(lines.filter((line) => line.section === section).map(({ value }) => value));
+function sumSection(lines: SummedLine[], section: DocumentSection): Money {
+  return sumValues(lines.filter((line) => line.section === section));
 }
 
 /** Checks `lines` against the document's own totals, to the centavo. */
 export function checkTotals(lines: SummedLine[], totals: DocumentTotals): TotalsCheck {
   const gross = sumSection(lines, 'earning');
   const deductions = sumSection(lines, 'deduction');
-  const sums = { gross, deductions, net: gross - deductions };
+  const sums = { gross, deductions, net: subtractMoney(gross, deductions) };
   const mismatches = (['gross', 'deductions', 'net'] as const).flatMap((total) => {
     const statedAmount = totals[total];
-    return statedAmount === undefined || toCentavos(statedAmount) === sums[total]
+    const summedAmount = toDecimalString(sums[total]);
+    return statedAmount === undefined || statedAmount === summedAmount
       ? []
-      : [{ total, statedAmount, summedAmount: fromCentavos(sums[total]) }];
+      : [{ total, statedAmount, summedAmount }];
   });
   if (mismatches.length > 0) return { status: 'mismatch', mismatches };
   const coversBothSections = Boolean(totals.net ?? (totals.gross && totals.deductions));
-  return { status: coversBothSections && gross > 0 ? 'confirmed' : 'unverified', mismatches };
+  return {
+    status: coversBothSections && !isZeroMoney(gross) ? 'confirmed' : 'unverified',
+    mismatches,
+  };
 }

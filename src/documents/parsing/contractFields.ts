@@ -1,6 +1,4 @@
-import { isExists } from 'date-fns/isExists';
-
-import type { DecimalString, IsoDate } from '../../engine';
+import { isIsoDate, type DecimalString, type IsoDate } from '../../engine';
 import { parseAmount, splitWords } from './amounts';
 import { normalizeLabel } from './normalizeLabel';
 import type { Pair } from './pairs';
@@ -19,10 +17,8 @@ const LEADING_DATE = new RegExp(`^[: ]*(?:em )?${DATE.source}`);
 const PAY_LABELS = [/\bsal(?:ario)?(?: base| contratual| mensal| atual|:):?$/, /\bremuneracao\b/];
 
 function toIsoDate([, day, month, year = '']: string[]): IsoDate | undefined {
-  const fullYear = year.padStart(4, '20');
-  return isExists(Number(fullYear), Number(month) - 1, Number(day))
-    ? `${fullYear}-${month}-${day}`
-    : undefined;
+  const date = `${year.padStart(4, '20')}-${month}-${day}`;
+  return isIsoDate(date) ? date : undefined;
 }
 
 /** Each date follows its label, or stands under it on `nextLine`. */

@@ -1,3 +1,4 @@
+import { ZERO_AMOUNT } from '../../engine';
 import type { DocumentItemId, DocumentSection } from '../documentItems';
 import { hasDeductionSign, parseAmount } from './amounts';
 import { getFormItemId, getFormSection, isFormCode, repairFormCode } from './formCodes';
@@ -6,8 +7,6 @@ import type { ParsedLine } from './parsedDocument';
 import type { TableRow } from './tableRows';
 
 export type MappedRow = TableRow & Omit<ParsedLine, 'rawText'>;
-
-const ZERO = '0.00';
 
 /** A payroll statement has codes of its own, which can collide with those of the form. */
 function usesFormCodes(rows: TableRow[]): boolean {
@@ -29,10 +28,11 @@ function selectAmount({ amountWords, heading }: TableRow): {
   section?: DocumentSection;
 } {
   const [last = null, previous] = amountWords.map(parseAmount).reverse();
-  if (heading === 'both' && last === ZERO && previous) {
+  if (heading === 'both' && last === ZERO_AMOUNT && previous) {
     return { value: previous, section: 'earning' };
   }
-  const isInDeductionColumn = heading === 'both' && previous === ZERO && amountWords.length > 2;
+  const isInDeductionColumn =
+    heading === 'both' && previous === ZERO_AMOUNT && amountWords.length > 2;
   const isDeduction = isInDeductionColumn || hasDeductionSign(amountWords.at(-1) ?? '');
   return { value: last, section: isDeduction ? 'deduction' : undefined };
 }
@@ -70,5 +70,5 @@ export function mapRows(rows: TableRow[]): MappedRow[] {
       previousSection = section;
       return { ...row, code, value, section, mappedItemId };
     })
-    .filter(({ value }) => value !== ZERO);
+    .filter(({ value }) => value !== ZERO_AMOUNT);
 }

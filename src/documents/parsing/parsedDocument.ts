@@ -13,6 +13,8 @@ export interface ParsedLine {
   section: DocumentSection;
 }
 
+export type LineMapping = Pick<ParsedLine, 'mappedItemId' | 'section'>;
+
 export interface DocumentTotals {
   gross?: DecimalString;
   deductions?: DecimalString;
@@ -33,3 +35,5 @@ export interface ParsedDocument {
   totals: DocumentTotals;
   contract: ContractFields;
 }
+
+export const EMPTY_DOCUMENT: ParsedDocument = { lines: [], totals: {}, contract: {} };

@@ -1,5 +1,6 @@
 export { benefitTexts } from './benefitTexts';
 export { common } from './common';
+export { comparison } from './comparison';
 export { deductionTexts } from './deductionTexts';
 export { earningTexts } from './earningTexts';
 export { forms } from './forms';
