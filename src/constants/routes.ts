@@ -14,7 +14,8 @@ export type TabParams = {
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Calculator: { type: CalculatorType; prefill?: PartialCalcInput };
-  Result: { calculation: Calculation };
+  /** `isStored` marks a result that History reopened. */
+  Result: { calculation: Calculation; isStored?: boolean };
   Sources: undefined;
   Pro: undefined;
 };

@@ -4,6 +4,7 @@ export * from './comparison/recalculation';
 export * from './documentCheck';
 export * from './documentItems';
 export * from './parsing/checkTotals';
+export { normalizeText } from './parsing/normalizeText';
 export { getLineLabel } from './parsing/pairs';
 export * from './parsing/parsedDocument';
 export { parseDocumentLines } from './parsing/parseDocumentLines';

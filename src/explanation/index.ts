@@ -2,7 +2,13 @@ export type * from './calcResult';
 export type { Calculation } from './calculation';
 export { explainBreakdown, type ExplainOptions } from './explainBreakdown';
 export { explainValidationError } from './explainValidationError';
-export { formatDate, formatMoney, formatMonthAndYear, formatTableVersion } from './format';
+export {
+  formatDate,
+  formatDayAndMonth,
+  formatMoney,
+  formatMonthAndYear,
+  formatTableVersion,
+} from './format';
 export { formatDeduction, formatItemAmount } from './formatItemAmount';
 export { getItemLabel } from './items/explainItem';
 export {

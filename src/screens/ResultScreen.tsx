@@ -2,12 +2,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StackedBar } from '../components/charts/StackedBar';
+import { SaveButton } from '../components/history/SaveButton';
+import { StoredEntryCard } from '../components/history/StoredEntryCard';
+import { ActionBar } from '../components/layouts/ActionBar';
 import { AppText } from '../components/layouts/AppText';
 import { FlatCard } from '../components/layouts/FlatCard';
 import { Notice } from '../components/layouts/Notice';
 import { ScreenLayout } from '../components/layouts/ScreenLayout';
 import { ScrollContent } from '../components/layouts/ScrollContent';
+import { WrappingRow } from '../components/layouts/WrappingRow';
 import { AppBar } from '../components/navigation/AppBar';
+import { ReportButton } from '../components/report/ReportButton';
 import { InputSummary } from '../components/result/InputSummary';
 import { NextStepsTimeline } from '../components/result/NextStepsTimeline';
 import { ResultItemSections } from '../components/result/ResultItemSections';
@@ -19,7 +24,7 @@ import { useEditCalculation } from '../hooks/useEditCalculation';
 import { useLanguage } from '../hooks/useLanguage';
 
 export function ResultScreen({ route }: ScreenProps<'Result'>): ReactElement {
-  const { calculation } = route.params;
+  const { calculation, isStored } = route.params;
   const { input, result } = calculation;
   const { t } = useTranslation(['result', 'common']);
   const language = useLanguage();
@@ -32,8 +37,17 @@ export function ResultScreen({ route }: ScreenProps<'Result'>): ReactElement {
           actions={[{ icon: 'pencil-outline', label: t('edit'), onPress: editCalculation }]}
         />
       }
+      footer={
+        <ActionBar>
+          <WrappingRow minChildWidth={132}>
+            <SaveButton calculation={calculation} />
+            <ReportButton calculation={calculation} />
+          </WrappingRow>
+        </ActionBar>
+      }
     >
       <ScrollContent>
+        {isStored && <StoredEntryCard calculation={calculation} />}
         <ResultSummary type={input.type} result={result} />
         {result.warnings.map((warning) => (
           <Notice key={warning} tone="warning" text={warning} />

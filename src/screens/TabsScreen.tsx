@@ -7,6 +7,7 @@ import { TabBar } from '../components/navigation/TabBar';
 import type { TabParams } from '../constants/routes';
 import { useAppTheme } from '../hooks/useAppTheme';
 import { useIsDrawerPermanent } from '../hooks/useIsDrawerPermanent';
+import { HistoryScreen } from './HistoryScreen';
 import { HomeScreen } from './HomeScreen';
 import { MoreScreen } from './MoreScreen';
 
@@ -38,6 +39,7 @@ export function TabsScreen(): ReactElement {
       }}
     >
       <Drawer.Screen name="Home" component={HomeScreen} />
+      <Drawer.Screen name="History" component={HistoryScreen} />
       <Drawer.Screen name="More" component={MoreScreen} />
     </Drawer.Navigator>
   );

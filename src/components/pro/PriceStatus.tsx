@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { MIN_TOUCH_SIZE, SPACING } from '../../constants/spacing';
-import { ActionButton } from '../layouts/ActionButton';
 import { AppIcon } from '../layouts/AppIcon';
+import { AppIconButton } from '../layouts/AppIconButton';
 import { AppText } from '../layouts/AppText';
 
 const FAILURE_ICONS = { offline: 'wifi-off', error: 'alert-circle-outline' } as const;
@@ -29,7 +29,7 @@ export function PriceStatus({ status, onRetry }: PriceStatusProps): ReactElement
         {t(`price.${status}`)}
       </AppText>
       {status !== 'loading' && (
-        <ActionButton mode="text" label={t('price.retry')} onPress={onRetry} />
+        <AppIconButton icon="refresh" color="primary" label={t('price.retry')} onPress={onRetry} />
       )}
     </View>
   );

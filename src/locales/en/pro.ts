@@ -30,7 +30,7 @@ export const pro: Translation<typeof portuguese> = {
     error: 'The store gave no price.',
     retry: 'Try again',
   },
-  unlocked: { title: 'Pro unlocked!', text: 'Thank you. All of this works now, even offline.' },
+  unlocked: { title: 'Pro unlocked!', text: 'Thank you! It works now, even offline.' },
   owned: { title: 'You already have Pro', text: 'All of this is yours, even offline.' },
   outcomes: {
     cancelled: { title: 'You cancelled', text: 'Nothing was charged.' },

@@ -29,7 +29,7 @@ export const pro = {
   },
   unlocked: {
     title: 'Pro liberado!',
-    text: 'Obrigado. Tudo abaixo já funciona, até sem internet.',
+    text: 'Obrigado! Já pode usar, até sem internet.',
   },
   owned: { title: 'Você já tem o Pro', text: 'Tudo abaixo é seu, até sem internet.' },
   outcomes: {

@@ -1,0 +1,73 @@
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SectionList, StyleSheet } from 'react-native';
+
+import { SPACING } from '../../constants/spacing';
+import { useStores } from '../../contexts/AppContext';
+import { formatMonthAndYear } from '../../explanation';
+import { useLanguage } from '../../hooks/useLanguage';
+import { useOpenEntry } from '../../hooks/useOpenEntry';
+import type { HistoryEntry } from '../../services/storage/historyStorage';
+import { ContentColumn } from '../layouts/ContentColumn';
+import { SectionTitle } from '../layouts/SectionTitle';
+import { DeleteEntryDialog } from './DeleteEntryDialog';
+import { type EntryAction, EntryCard } from './EntryCard';
+import { groupEntriesByMonth } from './entrySections';
+import { LabelDialog } from './LabelDialog';
+
+/** In screen heights. Every card has a gesture handler, so few are kept mounted. */
+const RENDER_WINDOW_SIZE = 3;
+
+/** `entries` in sections by month, with the dialogs that rename and delete one. */
+export function EntryList({ entries }: { entries: HistoryEntry[] }): ReactElement {
+  const { t } = useTranslation('history');
+  const { history } = useStores();
+  const language = useLanguage();
+  const openEntry = useOpenEntry();
+  const [dialog, setDialog] = useState<EntryAction | null>(null);
+  const sections = useMemo(() => groupEntriesByMonth(entries), [entries]);
+  const closeDialog = (): void => setDialog(null);
+
+  const runAction = useCallback(
+    (action: EntryAction) =>
+      action.type === 'open' ? openEntry(action.entry.id) : setDialog(action),
+    [openEntry],
+  );
+
+  return (
+    <>
+      <SectionList
+        sections={sections}
+        windowSize={RENDER_WINDOW_SIZE}
+        stickySectionHeadersEnabled={false}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        renderSectionHeader={({ section }) => (
+          <ContentColumn style={styles.cell}>
+            <SectionTitle>{formatMonthAndYear(section.key, language)}</SectionTitle>
+          </ContentColumn>
+        )}
+        renderItem={({ item }) => (
+          <ContentColumn style={styles.cell}>
+            <EntryCard entry={item} onAction={runAction} />
+          </ContentColumn>
+        )}
+      />
+      {dialog?.type === 'rename' && (
+        <LabelDialog
+          title={t('rename.title')}
+          initialLabel={dialog.entry.label}
+          onSubmit={(label) => history.getState().renameEntry(dialog.entry, label)}
+          onClose={closeDialog}
+        />
+      )}
+      {dialog?.type === 'delete' && (
+        <DeleteEntryDialog entry={dialog.entry} onClose={closeDialog} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { paddingBottom: SPACING.sm },
+});

@@ -1,0 +1,50 @@
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Searchbar } from 'react-native-paper';
+
+import { SPACING } from '../../constants/spacing';
+import type { HistoryEntry } from '../../services/storage/historyStorage';
+import { ActionButton } from '../layouts/ActionButton';
+import { ContentColumn } from '../layouts/ContentColumn';
+import { StateMessage } from '../layouts/StateMessage';
+import { EntryList } from './EntryList';
+import { searchEntries } from './entrySections';
+
+export function SearchableEntries({ entries }: { entries: HistoryEntry[] }): ReactElement {
+  const { t } = useTranslation('history');
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query);
+  const matches = useMemo(() => searchEntries(entries, deferredQuery), [entries, deferredQuery]);
+
+  return (
+    <>
+      <ContentColumn style={styles.search}>
+        <Searchbar
+          value={query}
+          onChangeText={setQuery}
+          placeholder={t('search')}
+          aria-label={t('search')}
+          searchAccessibilityLabel={t('search')}
+          clearAccessibilityLabel={t('clearSearch')}
+          autoCorrect={false}
+        />
+      </ContentColumn>
+      {matches.length > 0 ? (
+        <EntryList entries={matches} />
+      ) : (
+        <StateMessage
+          icon="magnify-close"
+          title={t('noMatch.title')}
+          description={t('noMatch.description')}
+        >
+          <ActionButton mode="outlined" label={t('noMatch.action')} onPress={() => setQuery('')} />
+        </StateMessage>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingTop: SPACING.lg, paddingBottom: SPACING.sm },
+});

@@ -1,0 +1,38 @@
+import { startOfMonth } from 'date-fns/startOfMonth';
+
+import { normalizeText } from '../../documents';
+import type { IsoDate } from '../../engine';
+import { toLocalIsoDate } from '../../hooks/useCurrentDate';
+import type { HistoryEntry } from '../../services/storage/historyStorage';
+
+interface MonthSection {
+  /** The first day of the month. */
+  key: IsoDate;
+  data: HistoryEntry[];
+}
+
+/** The entries whose label has every word of `query`, ignoring case, accents and punctuation. */
+export function searchEntries(entries: HistoryEntry[], query: string): HistoryEntry[] {
+  const normalizedQuery = normalizeText(query);
+  if (normalizedQuery === '') return entries;
+  const words = normalizedQuery.split(' ');
+  return entries.filter(({ label }) => {
+    const normalizedLabel = normalizeText(label);
+    return words.every((word) => normalizedLabel.includes(word));
+  });
+}
+
+/** Groups `entries` by their month on the device's calendar, keeping their order. */
+export function groupEntriesByMonth(entries: HistoryEntry[]): MonthSection[] {
+  const sections = new Map<number, MonthSection>();
+  for (const entry of entries) {
+    const monthStart = startOfMonth(entry.createdAt);
+    const section = sections.get(monthStart.getTime()) ?? {
+      key: toLocalIsoDate(monthStart),
+      data: [],
+    };
+    section.data.push(entry);
+    sections.set(monthStart.getTime(), section);
+  }
+  return [...sections.values()];
+}
