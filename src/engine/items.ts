@@ -44,7 +44,7 @@ export function findItem<Id extends ItemId>(
 
 /** Zero for an absent item. */
 export function getItemAmount(item: Pick<BreakdownItem, 'amount'> | undefined): Money {
-  return item ? parseMoney(item.amount) : ZERO_MONEY;
+  return item && item.amount !== ZERO_AMOUNT ? parseMoney(item.amount) : ZERO_MONEY;
 }
 
 export function sumItems(items: readonly OptionalItem[]): Money {

@@ -7,7 +7,12 @@ const DECIMAL_PLACES = 8;
 const CENTAVO_PLACES = 2;
 const UNITS_PER_REAL = bigInt(10 ** DECIMAL_PLACES);
 const UNITS_PER_CENTAVO = bigInt(10 ** (DECIMAL_PLACES - CENTAVO_PLACES));
-const DECIMAL_PATTERN = /^(-?\d+)(?:\.(\d{1,8}))?$/;
+const DECIMAL_PATTERN = /^-?\d+(\.\d+)?$/;
+
+/** The units that the last digit is worth, by the number of decimal places written. */
+const UNITS_BY_PLACE_COUNT = Array.from({ length: DECIMAL_PLACES + 1 }, (_, placeCount) =>
+  bigInt(10 ** (DECIMAL_PLACES - placeCount)),
+);
 
 /** The key is not exported, so only this module can create or read a `Money`. */
 const UNITS = Symbol('units');
@@ -20,12 +25,17 @@ export interface Money {
 export const ZERO_MONEY: Money = { [UNITS]: bigInt.zero };
 
 function parseUnits(text: DecimalString): BigInteger {
-  const match = DECIMAL_PATTERN.exec(text);
-  if (!match) {
-    throw new RangeError(`Expected a decimal string such as "3000.00", received "${text}".`);
+  const digits = text.replace('.', '');
+  const placeCount = digits === text ? 0 : digits.length - text.indexOf('.');
+  const lastDigitUnits = UNITS_BY_PLACE_COUNT[placeCount];
+  if (!lastDigitUnits || !DECIMAL_PATTERN.test(text)) {
+    throw new RangeError('`text` must be a decimal string such as "3000.00", with up to 8 places.');
   }
-  const [, integerDigits, fractionDigits = ''] = match;
-  return bigInt(integerDigits + fractionDigits.padEnd(DECIMAL_PLACES, '0'));
+  // big-integer converts a safe integer much faster than a string.
+  const integer = Number(digits);
+  return (Number.isSafeInteger(integer) ? bigInt(integer) : bigInt(digits)).multiply(
+    lastDigitUnits,
+  );
 }
 
 /** Rounds `units ÷ divisor` to centavos; a half centavo rounds away from zero. */

@@ -6,7 +6,7 @@ import { summarizeInput } from './inputSummary';
 import { explainItem } from './items/explainItem';
 import { listNextSteps } from './nextSteps';
 import { listNotes } from './notes';
-import { createTranslator } from './translator';
+import { getTranslator } from './translator';
 import { explainWarning } from './warnings';
 
 export interface ExplainOptions {
@@ -22,7 +22,7 @@ export function explainBreakdown(
   breakdown: Breakdown,
   { input, language, computedAt }: ExplainOptions,
 ): CalcResult {
-  const t = createTranslator(language);
+  const t = getTranslator(language);
   const items = breakdown.items.map((item) => explainItem(item, t, breakdown.type));
   return {
     language,

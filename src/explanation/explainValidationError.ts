@@ -1,14 +1,14 @@
 import type { ValidationError } from '../engine';
 import type { Language } from '../locales/languages';
 import { formatDate, formatMoney } from './format';
-import { createTranslator } from './translator';
+import { getTranslator } from './translator';
 
 /** One sentence to show under `error.field`. */
 export function explainValidationError(
   { code, params }: ValidationError,
   language: Language,
 ): string {
-  const translate = createTranslator(language).validationErrors;
+  const translate = getTranslator(language).validationErrors;
   switch (code) {
     case 'amountTooHigh':
     case 'firstInstallmentTooHigh':

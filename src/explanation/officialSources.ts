@@ -3,7 +3,7 @@ import type { Language } from '../locales/languages';
 import type { LegalLink } from './calcResult';
 import { formatDate, formatMoney } from './format';
 import { getSourceLink, type SourceId } from './sourceLinks';
-import { createTranslator, type Translator } from './translator';
+import { getTranslator, type Translator } from './translator';
 
 export interface OfficialSource extends LegalLink {
   description: string;
@@ -64,7 +64,7 @@ function listTableActs(t: Translator): OfficialSource[] {
 }
 
 export function listOfficialSources(language: Language): OfficialSourceGroup[] {
-  const t = createTranslator(language);
+  const t = getTranslator(language);
   return GROUPS.map(({ id, sourceIds }) => ({
     id,
     title: t.legalSources(`groups.${id}`),

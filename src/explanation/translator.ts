@@ -18,18 +18,48 @@ type Namespace =
 /** One translate function per namespace, all in `language`. */
 export type Translator = { language: Language } & { [Name in Namespace]: TFunction<Name> };
 
-export function createTranslator(language: Language): Translator {
+/**
+ * A result has over a hundred texts, and i18next takes most of its time. Texts without values and
+ * the counts of `units` repeat between results and hold no amount, so they are cached.
+ */
+function createTranslate<Name extends Namespace>(
+  language: Language,
+  namespace: Name,
+): TFunction<Name> {
+  const translate = i18n.t as (key: string, options: object) => string;
+  const cache = new Map<string, string>();
+  const translateWithCache = (key: string, values?: { count?: number }): string => {
+    const options = { lng: language, ns: namespace, ...values };
+    if (values && namespace !== 'units') return translate(key, options);
+    const cacheKey = values ? `${key}:${values.count}` : key;
+    const text = cache.get(cacheKey) ?? translate(key, options);
+    cache.set(cacheKey, text);
+    return text;
+  };
+  return translateWithCache as TFunction<Name>;
+}
+
+function createTranslator(language: Language): Translator {
   return {
     language,
-    benefitTexts: i18n.getFixedT(language, 'benefitTexts'),
-    deductionTexts: i18n.getFixedT(language, 'deductionTexts'),
-    earningTexts: i18n.getFixedT(language, 'earningTexts'),
-    inputSummary: i18n.getFixedT(language, 'inputSummary'),
-    itemLabels: i18n.getFixedT(language, 'itemLabels'),
-    legalSources: i18n.getFixedT(language, 'legalSources'),
-    nextSteps: i18n.getFixedT(language, 'nextSteps'),
-    resultNotices: i18n.getFixedT(language, 'resultNotices'),
-    units: i18n.getFixedT(language, 'units'),
-    validationErrors: i18n.getFixedT(language, 'validationErrors'),
+    benefitTexts: createTranslate(language, 'benefitTexts'),
+    deductionTexts: createTranslate(language, 'deductionTexts'),
+    earningTexts: createTranslate(language, 'earningTexts'),
+    inputSummary: createTranslate(language, 'inputSummary'),
+    itemLabels: createTranslate(language, 'itemLabels'),
+    legalSources: createTranslate(language, 'legalSources'),
+    nextSteps: createTranslate(language, 'nextSteps'),
+    resultNotices: createTranslate(language, 'resultNotices'),
+    units: createTranslate(language, 'units'),
+    validationErrors: createTranslate(language, 'validationErrors'),
   };
+}
+
+const TRANSLATORS: Readonly<Record<Language, Translator>> = {
+  'pt-BR': createTranslator('pt-BR'),
+  en: createTranslator('en'),
+};
+
+export function getTranslator(language: Language): Translator {
+  return TRANSLATORS[language];
 }

@@ -51,6 +51,7 @@ function listThirteenthTaxes(
   context: TerminationContext,
   { earned, onNotice }: ThirteenthItems,
 ): BreakdownItem[] {
+  if (!earned) return [];
   const { inss, incomeTax } = calculateThirteenthTaxes(context, [earned, onNotice]);
   const paid = context.input.isThirteenthPaid
     ? calculateThirteenthTaxes(context, [earned])

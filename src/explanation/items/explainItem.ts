@@ -3,7 +3,7 @@ import type { Language } from '../../locales/languages';
 import type { ResultItem } from '../calcResult';
 import { formatMoney, formatTableVersion } from '../format';
 import { createLegalLinks } from '../legalLinks';
-import { createTranslator, type Translator } from '../translator';
+import { getTranslator, type Translator } from '../translator';
 import * as contractEnd from './contractEndItems';
 import { explainEnteredDeduction } from './enteredDeductions';
 import * as fgts from './fgtsItems';
@@ -64,7 +64,7 @@ const EXPLAINERS: { [Id in ItemId]: ItemExplainer<Id> } = {
 
 /** The item's name in a termination. */
 export function getItemLabel(id: ItemId, language: Language): string {
-  return createTranslator(language).itemLabels(id);
+  return getTranslator(language).itemLabels(id);
 }
 
 /** A capped deduction is explained up to its full amount, and then limited in one more step. */
