@@ -1,12 +1,8 @@
-import { mask } from 'react-native-mask-text';
-
 import { isIsoDate, type IsoDate } from '../engine';
 import { formatDate } from '../explanation';
 
 const DAY_FIRST_PATTERN = /^(?<day>\d{1,2})[/. -](?<month>\d{1,2})[/. -](?<year>\d{4}|\d{2})$/;
 const YEAR_FIRST_PATTERN = /^(?<year>\d{4})[/.-](?<month>\d{1,2})[/.-](?<day>\d{1,2})$/;
-/** Digits that are still missing a slash. Other text is an edit in the middle, or a paste. */
-const UNMASKED_PATTERN = /^\d{2}\/?\d{1,6}$/;
 /** A two-digit year from this one on is in the 1900s. */
 const CENTURY_PIVOT = 50;
 
@@ -24,9 +20,9 @@ export function parseDateText(text: string): IsoDate | undefined {
   return isIsoDate(date) ? date : undefined;
 }
 
-/** Adds the slashes to a date typed on the numeric keypad. */
+/** Adds the slashes to a date typed on the numeric keypad. It leaves an edit in the middle alone. */
 export function maskTypedDate(text: string): string {
-  return UNMASKED_PATTERN.test(text) ? mask(text, '99/99/9999') : text;
+  return text.replace(/^(\d{2})(\d+)$/, '$1/$2').replace(/^(\d{1,2}\/\d{2})(\d+)$/, '$1/$2');
 }
 
 /** Spells a readable date as `dd/mm/yyyy`, and returns any other text unchanged. */

@@ -3,8 +3,8 @@ import type { Translation } from '../translation';
 
 export const validationErrors: Translation<typeof portuguese> = {
   required: 'Fill in this field.',
-  invalidAmount: 'Enter an amount in reais, such as 3.000,00.',
-  invalidDate: 'That date does not exist. Use day, month and year, such as 15/03/2024.',
+  invalidAmount: 'Enter the amount in digits only, such as 3.000,00.',
+  invalidDate: 'Check the date. Use day, month and year, such as 15/03/2024.',
   invalidHours: 'Enter the hours as 10, 10,5 or 10:30.',
   invalidOption: 'Choose one of the options.',
   amountNotPositive: 'The salary must be above zero.',

@@ -1,7 +1,7 @@
 export const validationErrors = {
   required: 'Preencha este campo.',
-  invalidAmount: 'Digite um valor em reais, como 3.000,00.',
-  invalidDate: 'Essa data não existe. Use dia, mês e ano, como 15/03/2024.',
+  invalidAmount: 'Digite o valor só com números, como 3.000,00.',
+  invalidDate: 'Confira a data. Use dia, mês e ano, como 15/03/2024.',
   invalidHours: 'Digite as horas como 10, 10,5 ou 10:30.',
   invalidOption: 'Escolha uma das opções.',
   amountNotPositive: 'O salário precisa ser maior que zero.',
