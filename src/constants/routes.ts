@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
 
-import type { CalculatorType, PartialCalcInput } from '../engine';
+import type { CalculatorType, PartialCalcInput, TerminationInput } from '../engine';
 import type { Calculation } from '../explanation';
 
 /** The three tabs, which are the routes of the drawer. */
@@ -16,6 +16,7 @@ export type StackParams = {
   Calculator: { type: CalculatorType; prefill?: PartialCalcInput };
   /** `isStored` marks a result that History reopened. */
   Result: { calculation: Calculation; isStored?: boolean };
+  WaysToLeave: { input: TerminationInput; warnings: string[] };
   Sources: undefined;
   Pro: undefined;
 };

@@ -34,6 +34,7 @@ export type * from './operands';
 export * from './planning/compareWaysToLeave';
 export type { GainType } from './planning/entitlements';
 export * from './planning/findUpcomingGains';
+export { summarizeWaysToLeave } from './planning/waysSummary';
 export { DAYS_PER_MONTH } from './remuneration';
 export {
   ALL_TABLES,

@@ -6,6 +6,10 @@ function formatWithSign(sign: string, amount: DecimalString): string {
   return amount === ZERO_AMOUNT ? formatMoney(amount) : `${sign} ${formatMoney(amount)}`;
 }
 
+export function formatEarning(amount: DecimalString): string {
+  return formatWithSign('+', amount);
+}
+
 export function formatDeduction(amount: DecimalString): string {
   return formatWithSign('−', amount);
 }
@@ -14,5 +18,5 @@ export function formatDeduction(amount: DecimalString): string {
 export function formatItemAmount({ kind, amount, amountText }: ResultItem): string {
   if (amountText !== undefined) return amountText;
   if (kind === 'info') return formatMoney(amount);
-  return kind === 'earning' ? formatWithSign('+', amount) : formatDeduction(amount);
+  return kind === 'earning' ? formatEarning(amount) : formatDeduction(amount);
 }

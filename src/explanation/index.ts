@@ -9,7 +9,7 @@ export {
   formatMonthAndYear,
   formatTableVersion,
 } from './format';
-export { formatDeduction, formatItemAmount } from './formatItemAmount';
+export { formatDeduction, formatEarning, formatItemAmount } from './formatItemAmount';
 export { getItemLabel } from './items/explainItem';
 export {
   listOfficialSources,

@@ -13,6 +13,8 @@ import { ScrollContent } from '../components/layouts/ScrollContent';
 import { WrappingRow } from '../components/layouts/WrappingRow';
 import { AppBar } from '../components/navigation/AppBar';
 import { ReportButton } from '../components/report/ReportButton';
+import { UpcomingGains } from '../components/planning/UpcomingGains';
+import { WaysToLeaveRow } from '../components/planning/WaysToLeaveRow';
 import { InputSummary } from '../components/result/InputSummary';
 import { NextStepsTimeline } from '../components/result/NextStepsTimeline';
 import { ResultItemSections } from '../components/result/ResultItemSections';
@@ -59,6 +61,12 @@ export function ResultScreen({ route }: ScreenProps<'Result'>): ReactElement {
         )}
         <ResultItemSections type={input.type} items={result.items} />
         {result.notes.length > 0 && <Notice tone="info" text={result.notes.join('\n\n')} />}
+        {input.type === 'termination' && (
+          <>
+            <WaysToLeaveRow input={input} warnings={result.warnings} />
+            <UpcomingGains input={input} />
+          </>
+        )}
         {result.nextSteps.length > 0 && (
           <NextStepsTimeline
             steps={result.nextSteps}

@@ -9,6 +9,7 @@ import { ProScreen } from './ProScreen';
 import { ResultScreen } from './ResultScreen';
 import { SourcesScreen } from './SourcesScreen';
 import { TabsScreen } from './TabsScreen';
+import { WaysToLeaveScreen } from './WaysToLeaveScreen';
 
 const Stack = createStackNavigator();
 
@@ -21,6 +22,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Tabs" component={TabsScreen} />
         <Stack.Screen name="Calculator" component={CalculatorScreen} />
         <Stack.Screen name="Result" component={ResultScreen} />
+        <Stack.Screen name="WaysToLeave" component={WaysToLeaveScreen} />
         <Stack.Screen name="Sources" component={SourcesScreen} />
         <Stack.Screen name="Pro" component={ProScreen} />
       </Stack.Navigator>

@@ -1,5 +1,6 @@
 import { createDrawerNavigator } from '@react-navigation/drawer';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DrawerContent } from '../components/navigation/DrawerContent';
@@ -17,6 +18,7 @@ const PERMANENT_DRAWER_WIDTH = 280;
 
 /** The three tabs are drawer routes, each with the tab bar under it. */
 export function TabsScreen(): ReactElement {
+  const { t } = useTranslation();
   const { colors } = useAppTheme();
   const isPermanent = useIsDrawerPermanent();
   return (
@@ -31,6 +33,7 @@ export function TabsScreen(): ReactElement {
       screenOptions={{
         headerShown: false,
         drawerType: isPermanent ? 'permanent' : 'front',
+        overlayAccessibilityLabel: t('closeMenu'),
         overlayColor: colors.backdrop,
         drawerStyle: [
           styles.drawer,

@@ -90,7 +90,7 @@ defineScene('result-largest-amounts', async (page) => {
   await openPreview(page, '2027-01-10');
   await calculateSample(page, 'termination', {
     hireDate: '15/03/1999',
-    endDate: '08/01/2027',
+    endDate: '12/02/2027',
     monthlySalary: '1000000',
     fgtsBalance: '',
   });
@@ -102,4 +102,10 @@ defineScene('result-not-eligible', async (page) => {
   await chooseReason(page, 'agreement');
   await fillFields(page, SAMPLE_FIELDS.unemployment);
   await submitForm(page);
+});
+
+defineScene('ways-to-leave', async (page) => {
+  await openPreview(page);
+  await calculateSample(page, 'termination');
+  await getButton(page, i18n.t('planning:ways.entryTitle')).click();
 });

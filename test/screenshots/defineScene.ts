@@ -18,6 +18,8 @@ type OpenScene = (page: Page, language: Language) => Promise<void>;
 
 async function captureViewport(page: Page, viewport: Viewport, path: string) {
   await page.setViewportSize(viewport);
+  // A phone has no hover state.
+  await page.mouse.move(0, 0);
   await page.waitForTimeout(ANIMATION_DURATION_MS);
   await page.screenshot({ path: `screenshots/${path}.png` });
   expect.soft(await findClippedTexts(page), `clipped texts in ${path}`).toEqual([]);

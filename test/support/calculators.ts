@@ -54,6 +54,6 @@ export async function calculateTermination(overrides: Record<string, string> = {
 }
 
 /** The collapsed row of a result item, which holds its label, caption and amount. */
-export function getItemRow(label: string) {
+export function getItemRow(label: string | RegExp) {
   return screen.getByRole('button', { name: label });
 }

@@ -4,6 +4,7 @@ import { TextInput, type TextInputProps } from 'react-native-paper';
 
 import type { IconName } from '../../constants/icons';
 import { MIN_TOUCH_SIZE, RADIUS } from '../../constants/spacing';
+import { TYPE_SCALE } from '../../constants/typography';
 
 /** The floating label has one line, which must fit a 320 dp screen. */
 const MAX_FONT_SCALE = 1.3;
@@ -21,7 +22,7 @@ export interface OutlinedInputProps extends Omit<TextInputProps, 'label' | 'righ
 }
 
 /** Paper's outlined input. Keyboards neither correct nor autofill what is typed in it. */
-export function OutlinedInput({ action, ...inputProps }: OutlinedInputProps): ReactElement {
+export function OutlinedInput({ action, style, ...inputProps }: OutlinedInputProps): ReactElement {
   return (
     <TextInput
       mode="outlined"
@@ -29,6 +30,7 @@ export function OutlinedInput({ action, ...inputProps }: OutlinedInputProps): Re
       autoComplete="off"
       autoCorrect={false}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[styles.input, style]}
       outlineStyle={styles.outline}
       right={
         action && (
@@ -47,6 +49,8 @@ export function OutlinedInput({ action, ...inputProps }: OutlinedInputProps): Re
 }
 
 const styles = StyleSheet.create({
+  // Leaves room above a capital for its accent.
+  input: { lineHeight: TYPE_SCALE.bodyLarge.lineHeight },
   outline: { borderRadius: RADIUS.tag },
   action: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, borderRadius: MIN_TOUCH_SIZE / 2 },
 });

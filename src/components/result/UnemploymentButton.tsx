@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/spacing';
-import { INTEGER_RANGES, REASON_RULES } from '../../engine';
+import { createUnemploymentInput, REASON_RULES } from '../../engine';
 import type { Calculation } from '../../explanation';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { ActionButton } from '../layouts/ActionButton';
@@ -17,16 +17,9 @@ export function UnemploymentButton({
   const { t } = useTranslation('result');
   const navigation = useAppNavigation();
   if (input.type !== 'termination' || breakdown.type !== 'termination') return null;
-  const { effectiveReason, remuneration, serviceMonths } = breakdown.facts;
-  if (!REASON_RULES[effectiveReason].hasUnemploymentInsurance) return null;
+  if (!REASON_RULES[breakdown.facts.effectiveReason].hasUnemploymentInsurance) return null;
 
-  const prefill = {
-    type: 'unemployment' as const,
-    reason: effectiveReason,
-    referenceDate: input.endDate,
-    last3Salaries: [remuneration.total, remuneration.total, remuneration.total],
-    monthsWorkedLast36: Math.min(serviceMonths, INTEGER_RANGES.monthsWorkedLast36.maximum),
-  };
+  const prefill = createUnemploymentInput(input.endDate, breakdown);
   return (
     <ActionButton
       mode="outlined"

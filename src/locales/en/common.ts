@@ -9,6 +9,7 @@ export const common: Translation<typeof portuguese> = {
   confirm: 'Confirm',
   understood: 'Got it',
   openMenu: 'Open menu',
+  closeMenu: 'Close menu',
   sources: 'Official sources and notices',
   linkFailed: 'The browser could not be opened.',
   disclaimer: 'An estimate for guidance; not an official calculation.',

@@ -6,6 +6,7 @@ export const common = {
   confirm: 'Confirmar',
   understood: 'Entendi',
   openMenu: 'Abrir menu',
+  closeMenu: 'Fechar menu',
   sources: 'Fontes oficiais e avisos',
   linkFailed: 'Não foi possível abrir o navegador.',
   disclaimer: 'Estimativa para orientação; não é cálculo oficial.',

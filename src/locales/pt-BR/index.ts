@@ -10,6 +10,7 @@ export { itemLabels } from './itemLabels';
 export { legalSources } from './legalSources';
 export { more } from './more';
 export { nextSteps } from './nextSteps';
+export { planning } from './planning';
 export { pro } from './pro';
 export { report } from './report';
 export { result } from './result';
