@@ -1,0 +1,218 @@
+import {
+  EARLY_END,
+  NET_SALARY,
+  OVERTIME,
+  TERMINATION,
+  THIRTEENTH,
+  UNEMPLOYMENT,
+  VACATION,
+} from '../../test/support/calcInputs';
+import { calculateBreakdown, type CalcInput, type ItemId } from '../engine';
+import type { Language } from '../locales/languages';
+import { explainBreakdown } from './explainBreakdown';
+
+function explain(input: CalcInput, language: Language = 'pt-BR') {
+  return explainBreakdown(calculateBreakdown(input), {
+    input,
+    language,
+    computedAt: '2026-06-15T12:00:00Z',
+  });
+}
+
+function explainItem(input: CalcInput, id: ItemId, language?: Language) {
+  return explain(input, language).items.find((item) => item.id === id);
+}
+
+function listFormulaLines(input: CalcInput, id: ItemId) {
+  return explainItem(input, id)?.formulaText.split('\n');
+}
+
+/** The initials of the strip, with the months not counted in lower case. */
+function drawMonthStrip(input: CalcInput, id: ItemId): string | undefined {
+  const chart = explainItem(input, id)?.chart;
+  if (chart?.type !== 'monthStrip') return undefined;
+  return chart.months
+    .map(({ initial, isCounted }) => (isCounted ? initial : initial.toLowerCase()))
+    .join('');
+}
+
+describe('items', () => {
+  test('the notice shows its days, its arithmetic and its law', () => {
+    expect(explainItem(TERMINATION, 'noticePay')).toMatchObject({
+      label: 'Aviso prévio indenizado',
+      caption: '36 dias',
+      formulaText:
+        '30 dias + 3 × 2 anos completos = 36 dias\nR$ 3.000,00 ÷ 30 × 36 dias = R$ 3.600,00',
+      legalRef: 'CLT, art. 487; Lei 12.506/2011, art. 1º',
+    });
+  });
+
+  test('English keeps Brazilian amounts', () => {
+    expect(explainItem(TERMINATION, 'salaryBalance', 'en')).toMatchObject({
+      caption: '15 days of June',
+      formulaText: 'R$ 3.000,00 ÷ 30 × 15 days = R$ 1.500,00',
+    });
+  });
+
+  test('INSS shows each bracket with the decimals it has', () => {
+    expect(listFormulaLines(TERMINATION, 'inssOnThirteenth')).toEqual([
+      'Base: R$ 1.500,00 + R$ 250,00 = R$ 1.750,00',
+      '1ª faixa: R$ 1.621,00 × 7,5% = R$ 121,575',
+      '2ª faixa: R$ 129,00 × 9% = R$ 11,61',
+      'Total: R$ 121,575 + R$ 11,61 = R$ 133,19',
+    ]);
+  });
+
+  test('income tax shows both methods, the table and the reduction', () => {
+    expect(
+      listFormulaLines({ ...NET_SALARY, grossSalary: '6200.00', dependents: 1 }, 'incomeTax'),
+    ).toEqual([
+      'Deduções legais: 1 dependente × R$ 189,59 + R$ 669,51 de INSS = R$ 859,10',
+      'Desconto simplificado = R$ 607,20',
+      'Base, com o maior dos dois: R$ 6.200,00 − R$ 859,10 = R$ 5.340,90',
+      'Imposto pela tabela: R$ 5.340,90 × 27,5% − R$ 908,73 = R$ 560,02',
+      'Redução para quem ganha até R$ 7.350,00: R$ 978,62 − (R$ 6.200,00 × 0,133145) = R$ 153,12',
+      'Imposto: R$ 560,02 − R$ 153,12 = R$ 406,90',
+    ]);
+  });
+
+  test('a zero income tax is exempt, with its method and table', () => {
+    expect(explainItem(TERMINATION, 'incomeTax')).toMatchObject({
+      amountText: 'Isento',
+      caption: 'Desconto simplificado',
+      tableText: 'Tabelas 2026, v1',
+    });
+  });
+
+  test('a zero proportional item says why', () => {
+    expect(
+      explainItem({ ...TERMINATION, hireDate: '2026-06-10' }, 'thirteenthSalary'),
+    ).toMatchObject({
+      caption: '0/12',
+      rationale: expect.stringContaining('por isso o valor é zero'),
+    });
+  });
+
+  test('a capped deduction shows its full amount and its limit', () => {
+    const input: CalcInput = {
+      ...TERMINATION,
+      reason: 'resignation',
+      hireDate: '2026-01-12',
+      endDate: '2026-02-05',
+    };
+
+    expect(listFormulaLines(input, 'noticeDeduction')).toEqual([
+      'R$ 3.000,00 ÷ 30 × 30 dias = R$ 3.000,00',
+      'Limitado ao que sobra: R$ 1.083,33 − R$ 56,25 = R$ 1.027,08',
+    ]);
+  });
+
+  test('an agreement is not eligible for unemployment insurance', () => {
+    expect(
+      explainItem({ ...TERMINATION, reason: 'agreement' }, 'unemploymentEligibility', 'en')
+        ?.amountText,
+    ).toBe('Not eligible');
+  });
+
+  test('references name their paragraph, subsection or precedent', () => {
+    const references = explain(TERMINATION).items.flatMap(({ legalLinks }) =>
+      legalLinks.map(({ label }) => label),
+    );
+
+    expect(references).toEqual(
+      expect.arrayContaining([
+        'Lei 8.036/1990, art. 18, § 1º',
+        'Constituição, art. 7º, XVII',
+        'Súmula 261 do TST',
+      ]),
+    );
+  });
+});
+
+describe('charts', () => {
+  test('the 13th strip runs from January', () => {
+    expect(drawMonthStrip({ ...TERMINATION, hireDate: '2026-02-20' }, 'thirteenthSalary')).toBe(
+      'jfMAMJjasond',
+    );
+  });
+
+  test('the vacation strip runs from the hire month', () => {
+    expect(drawMonthStrip(TERMINATION, 'proportionalVacation')).toBe('MAMjjasondjf');
+  });
+
+  test('a strip shifts to show a projection into January', () => {
+    expect(drawMonthStrip({ ...TERMINATION, endDate: '2026-12-18' }, 'thirteenthOnNotice')).toBe(
+      'fmamjjasondJ',
+    );
+  });
+
+  test('a termination splits into the employer and the FGTS account', () => {
+    expect(explain(TERMINATION).distribution?.segments).toEqual([
+      { label: 'A empresa paga até 25/06', amount: '7937.64' },
+      { label: 'Multa, na conta do FGTS', amount: '2400.00' },
+    ]);
+  });
+
+  test('a salary splits into the net and its non-zero deductions', () => {
+    expect(explain(NET_SALARY).distribution?.textEquivalent).toBe(
+      'Fica com você: R$ 2.751,40. INSS: R$ 248,60.',
+    );
+  });
+});
+
+describe('next steps', () => {
+  test('a dismissal dates the payment, the unemployment request and the claim', () => {
+    expect(explain(TERMINATION).nextSteps.map(({ id, date }) => [id, date])).toEqual([
+      ['payment', '2026-06-25'],
+      ['fgts', undefined],
+      ['unemployment', '2026-10-13'],
+      ['documents', undefined],
+      ['claim', '2028-06-15'],
+    ]);
+  });
+
+  test('a resignation says why there is no unemployment insurance', () => {
+    const { nextSteps } = explain({ ...TERMINATION, reason: 'resignation' });
+
+    expect(nextSteps.find(({ id }) => id === 'unemployment')?.description).toContain(
+      'Quem pede demissão não tem direito',
+    );
+  });
+});
+
+describe('input summary', () => {
+  test('it lists an optional input that was filled', () => {
+    expect(explain({ ...TERMINATION, payrollLoan: '120' }).inputSummary).toContainEqual({
+      label: 'Empréstimo consignado',
+      value: 'R$ 120,00',
+    });
+  });
+
+  test('it omits an input that the reason ignores', () => {
+    expect(
+      explain({ ...TERMINATION, reason: 'justCause' }).inputSummary.map(({ label }) => label),
+    ).not.toContain('Aviso prévio');
+  });
+});
+
+test.each<[string, CalcInput]>([
+  ['13º do ano passado', { ...TERMINATION, endDate: '2026-01-20' }],
+  ['Há tribunais', { ...TERMINATION, reason: 'agreement' }],
+  ['art. 481', { ...EARLY_END, hasEarlyTerminationClause: true }],
+  ['Súmula 276', { ...TERMINATION, noticeMode: 'waived', hasNewJob: true }],
+  ['mais um ano de empresa', { ...TERMINATION, hireDate: '2025-06-16' }],
+  ['FGTS foi estimado', { ...TERMINATION, fgtsBalance: undefined }],
+  ['até R$ 1.980,38', { ...NET_SALARY, familyAllowanceChildCount: 1 }],
+  ['12 dos 18 meses', UNEMPLOYMENT],
+  ['limitado a 20 dias', { ...VACATION, sellTenDays: true }],
+  ['não sobra valor', { ...THIRTEENTH, firstInstallmentPaid: '3000.00' }],
+  ['são brutos', OVERTIME],
+])('a note says "%s"', (expectedPart, input) => {
+  expect(explain(input).notes).toContainEqual(expect.stringContaining(expectedPart));
+});
+
+test('a warning names its limit', () => {
+  expect(explain({ ...NET_SALARY, grossSalary: '1000.00' }).warnings).toEqual([
+    expect.stringContaining('R$ 1.621,00'),
+  ]);
+});
