@@ -5,8 +5,8 @@ import { RADIUS, SPACING } from '../../constants/spacing';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { AppText } from './AppText';
 
-/** Below this width, seven-digit amounts fit on one line only in the smaller headline. */
-const LARGE_HEADLINE_MIN_WIDTH = 360;
+/** The screen width that each character of the large headline needs, margins included. */
+const LARGE_CHARACTER_WIDTH = 23;
 const HEADLINE_MAX_FONT_SCALE = 1.2;
 
 interface SummaryCardProps {
@@ -20,6 +20,7 @@ interface SummaryCardProps {
 export function SummaryCard({ overline, headline, children }: SummaryCardProps): ReactElement {
   const { colors } = useAppTheme();
   const { width } = useWindowDimensions();
+  const fitsLargeHeadline = headline.length * LARGE_CHARACTER_WIDTH <= width;
   return (
     <View style={[styles.card, { backgroundColor: colors.header }]}>
       <View accessible role="heading">
@@ -27,7 +28,7 @@ export function SummaryCard({ overline, headline, children }: SummaryCardProps):
           {overline}
         </AppText>
         <AppText
-          variant={width < LARGE_HEADLINE_MIN_WIDTH ? 'headlineMedium' : 'displaySmall'}
+          variant={fitsLargeHeadline ? 'displaySmall' : 'headlineMedium'}
           color="onHeader"
           maxFontSizeMultiplier={HEADLINE_MAX_FONT_SCALE}
         >

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { IconName } from '../../constants/icons';
 import { RADIUS, SPACING } from '../../constants/spacing';
@@ -13,14 +13,15 @@ interface TagProps {
   icon?: IconName;
   trailingIcon?: IconName;
   tone?: Tone;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** A small tinted label whose text wraps. Put it in a `Pressable` to make it a control. */
-export function Tag({ label, icon, trailingIcon, tone = 'info' }: TagProps): ReactElement {
+export function Tag({ label, icon, trailingIcon, tone = 'info', style }: TagProps): ReactElement {
   const { colors } = useAppTheme();
   const { foreground, background } = TONE_STYLES[tone];
   return (
-    <View style={[styles.tag, { backgroundColor: colors[background] }]}>
+    <View style={[styles.tag, { backgroundColor: colors[background] }, style]}>
       {icon && <AppIcon name={icon} color={foreground} size={15} />}
       <AppText variant="labelSmall" color={foreground} style={styles.label}>
         {label}

@@ -21,7 +21,7 @@ export function LegalLinks({ links }: { links: LegalLink[] }): ReactElement {
           onPress={() => openUrl(url)}
           style={({ pressed }) => [styles.link, pressed && styles.pressed]}
         >
-          <Tag icon="scale-balance" label={label} />
+          <Tag icon="scale-balance" label={label} style={styles.tag} />
         </Pressable>
       ))}
     </View>
@@ -31,5 +31,6 @@ export function LegalLinks({ links }: { links: LegalLink[] }): ReactElement {
 const styles = StyleSheet.create({
   links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   link: { maxWidth: '100%', minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  tag: { minHeight: MIN_TOUCH_SIZE - SPACING.md },
   pressed: { opacity: 0.6 },
 });

@@ -12,11 +12,7 @@ import { SummaryCard } from '../layouts/SummaryCard';
 import { WrappingRow } from '../layouts/WrappingRow';
 
 /** Items that answer the worker's question as much as the total does. */
-const HIGHLIGHTED_ITEM_IDS: ItemId[] = [
-  'firstInstallment',
-  'secondInstallment',
-  'installmentAmount',
-];
+const HIGHLIGHTED_ITEM_IDS: ItemId[] = ['firstInstallment', 'secondInstallment'];
 
 interface Figure {
   label: string;
@@ -60,6 +56,7 @@ export function ResultSummary({ type, result }: ResultSummaryProps): ReactElemen
     );
   }
 
+  const benefit = result.items.find(({ id }) => id === 'unemploymentBenefit');
   const highlights = result.items
     .filter(({ id }) => HIGHLIGHTED_ITEM_IDS.includes(id))
     .map((item) => ({ label: item.label, value: formatItemAmount(item) }));
@@ -69,6 +66,11 @@ export function ResultSummary({ type, result }: ResultSummaryProps): ReactElemen
   ];
   return (
     <SummaryCard overline={t(`${type}.total`)} headline={formatMoney(result.net)}>
+      {benefit && (
+        <AppText variant="titleMedium" color="onHeader">
+          {benefit.caption}
+        </AppText>
+      )}
       {highlights.length > 0 && <FigureRow figures={highlights} />}
       <FigureRow figures={totals} />
     </SummaryCard>

@@ -60,7 +60,7 @@ export const forms = {
     familyAllowanceChildCount: 'Filhos no salário-família',
     finalMonthExtras: 'Extras do mês',
     finalMonthUnpaidDays: 'Dias descontados',
-    workedNoticeDays: 'Aviso já cumprido',
+    workedNoticeDays: 'Aviso cumprido (dias)',
     usedVacationDays: 'Dias já tirados',
     unjustifiedAbsences: 'Faltas no período',
     thirteenthAdvance: '13º adiantado',
