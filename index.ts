@@ -4,6 +4,8 @@ import { File } from 'expo-file-system';
 import { createApp } from './src/App';
 import { ProBanner } from './src/components/pro/ProBanner';
 import { StoreBilling } from './src/services/billing/storeBilling';
+import { createDocumentFiles } from './src/services/documentFiles/createDocumentFiles';
+import { deviceCopyCache } from './src/services/documentFiles/deviceCopyCache';
 import { createPdfReportExporter } from './src/services/report/pdfReportExporter';
 import { createTextReader } from './src/services/textReader/createTextReader';
 
@@ -13,6 +15,7 @@ registerRootComponent(
     AdSlot: ProBanner,
     reportExporter: createPdfReportExporter(),
     getCurrentDate: () => new Date(),
+    documentFiles: createDocumentFiles(deviceCopyCache),
     ...createTextReader((uri) => new File(uri)),
   }),
 );

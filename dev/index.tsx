@@ -2,10 +2,13 @@ import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 
 import { createApp } from '../src/App';
+import { createDocumentFiles } from '../src/services/documentFiles/createDocumentFiles';
+import { deviceCopyCache } from '../src/services/documentFiles/deviceCopyCache';
 import { createPdfReportExporter } from '../src/services/report/pdfReportExporter';
 import { createTextReader } from '../src/services/textReader/createTextReader';
 import { AdPlaceholder } from './AdPlaceholder';
 import { BillingPanel } from './BillingPanel';
+import { browserCopyCache } from './browserCopyCache';
 import { fetchDocumentFile } from './fetchDocumentFile';
 import { PersistentFakeBilling } from './persistentBilling.fake';
 import { createBrowserReportExporter } from './reportExporter.fake';
@@ -21,6 +24,9 @@ const App = createApp({
   AdSlot: AdPlaceholder,
   reportExporter: createReportExporter(),
   getCurrentDate: () => new Date(),
+  documentFiles: createDocumentFiles(
+    Platform.select({ native: deviceCopyCache, default: browserCopyCache }),
+  ),
   ...createTextReader(fetchDocumentFile),
 });
 

@@ -1,9 +1,16 @@
 import type { DecimalString } from '../engine';
 import type { Language } from '../locales/languages';
 import type { DocumentItemId, DocumentSection } from './documentItems';
+import type { ParsedDocument } from './parsing/parsedDocument';
 
 export const DOCUMENT_SOURCES = ['photo', 'pdf', 'manual'] as const;
 export type DocumentSource = (typeof DOCUMENT_SOURCES)[number];
+
+/** A document's lines, and where they came from. */
+export interface Reading {
+  source: DocumentSource;
+  document: ParsedDocument;
+}
 
 export const LINE_STATUSES = ['match', 'lower', 'higher', 'missing', 'extra'] as const;
 export type LineStatus = (typeof LINE_STATUSES)[number];

@@ -1,6 +1,8 @@
 export { compareDocument, isReadingDoubtful } from './comparison/compareDocument';
 export { canAcknowledge } from './comparison/docLines';
 export * from './comparison/recalculation';
+export { listExpectedMappings } from './comparison/rows';
+export { createContractPrefill } from './contractPrefill';
 export * from './documentCheck';
 export * from './documentItems';
 export * from './parsing/checkTotals';
@@ -8,3 +10,4 @@ export { normalizeText } from './parsing/normalizeText';
 export { getLineLabel } from './parsing/pairs';
 export * from './parsing/parsedDocument';
 export { parseDocumentLines } from './parsing/parseDocumentLines';
+export * from './terminationCalculation';

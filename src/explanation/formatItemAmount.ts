@@ -14,6 +14,12 @@ export function formatDeduction(amount: DecimalString): string {
   return formatWithSign('−', amount);
 }
 
+export function formatDifference(difference: DecimalString): string {
+  return difference.startsWith('-')
+    ? formatDeduction(difference.slice(1))
+    : formatEarning(difference);
+}
+
 /** The amount with the sign of its kind, or the words that replace it. */
 export function formatItemAmount({ kind, amount, amountText }: ResultItem): string {
   if (amountText !== undefined) return amountText;

@@ -9,7 +9,12 @@ export {
   formatMonthAndYear,
   formatTableVersion,
 } from './format';
-export { formatDeduction, formatEarning, formatItemAmount } from './formatItemAmount';
+export {
+  formatDeduction,
+  formatDifference,
+  formatEarning,
+  formatItemAmount,
+} from './formatItemAmount';
 export { getItemLabel } from './items/explainItem';
 export {
   listOfficialSources,

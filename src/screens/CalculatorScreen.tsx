@@ -7,11 +7,13 @@ import { TerminationForm } from '../components/calculators/TerminationForm';
 import { ThirteenthForm } from '../components/calculators/ThirteenthForm';
 import { UnemploymentForm } from '../components/calculators/UnemploymentForm';
 import { VacationForm } from '../components/calculators/VacationForm';
+import { PrefillNotice } from '../components/documents/PrefillNotice';
 import { CalculateBar } from '../components/forms/CalculateBar';
 import { CalculatorAppBar } from '../components/forms/CalculatorAppBar';
 import { ScreenLayout } from '../components/layouts/ScreenLayout';
 import { ScrollContent } from '../components/layouts/ScrollContent';
 import type { ScreenProps } from '../constants/routes';
+import { isTerminationCalculation } from '../documents';
 import type { CalcInput, CalculatorType } from '../engine';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useCalculate } from '../hooks/useCalculate';
@@ -27,14 +29,19 @@ const FORMS: Record<CalculatorType, ComponentType> = {
 };
 
 export function CalculatorScreen({ route }: ScreenProps<'Calculator'>): ReactElement {
-  const { type, prefill } = route.params;
+  const { type, prefill, reading } = route.params;
   const navigation = useAppNavigation();
   const calculate = useCalculate();
   const form = useCalculatorForm(type, prefill);
   const Form = FORMS[type];
 
   function showResult(input: CalcInput): void {
-    navigation.navigate('Result', { calculation: calculate(input) });
+    const calculation = calculate(input);
+    if (reading && isTerminationCalculation(calculation)) {
+      navigation.navigate('DocumentComparison', { calculation, reading });
+    } else {
+      navigation.navigate('Result', { calculation });
+    }
   }
 
   return (
@@ -44,6 +51,7 @@ export function CalculatorScreen({ route }: ScreenProps<'Calculator'>): ReactEle
         footer={<CalculateBar onSubmit={showResult} />}
       >
         <ScrollContent>
+          {reading && <PrefillNotice contract={reading.document.contract} />}
           <Form />
         </ScrollContent>
       </ScreenLayout>

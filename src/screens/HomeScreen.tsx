@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CalculatorCard } from '../components/home/CalculatorCard';
+import { DocumentCard } from '../components/home/DocumentCard';
 import { AppText } from '../components/layouts/AppText';
 import { HeroHeader } from '../components/layouts/HeroHeader';
 import { ScreenLayout } from '../components/layouts/ScreenLayout';
@@ -40,6 +41,7 @@ export function HomeScreen(): ReactElement {
             ))}
           </WrappingRow>
         ))}
+        <DocumentCard />
       </ScrollContent>
     </ScreenLayout>
   );

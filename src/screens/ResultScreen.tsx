@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StackedBar } from '../components/charts/StackedBar';
+import { CheckDocumentButton } from '../components/documents/CheckDocumentButton';
+import { SavedCheckList } from '../components/documents/SavedCheckList';
 import { SaveButton } from '../components/history/SaveButton';
 import { StoredEntryCard } from '../components/history/StoredEntryCard';
 import { ActionBar } from '../components/layouts/ActionBar';
@@ -41,6 +43,7 @@ export function ResultScreen({ route }: ScreenProps<'Result'>): ReactElement {
       }
       footer={
         <ActionBar>
+          <CheckDocumentButton calculation={calculation} />
           <WrappingRow minChildWidth={132}>
             <SaveButton calculation={calculation} />
             <ReportButton calculation={calculation} />
@@ -50,6 +53,7 @@ export function ResultScreen({ route }: ScreenProps<'Result'>): ReactElement {
     >
       <ScrollContent>
         {isStored && <StoredEntryCard calculation={calculation} />}
+        {isStored && <SavedCheckList calculation={calculation} />}
         <ResultSummary type={input.type} result={result} />
         {result.warnings.map((warning) => (
           <Notice key={warning} tone="warning" text={warning} />

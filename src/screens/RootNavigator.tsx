@@ -5,8 +5,14 @@ import { createStackNavigator } from '../components/navigation/createStackNaviga
 import { createNavigationTheme } from '../constants/theme';
 import { useAppTheme } from '../hooks/useAppTheme';
 import { CalculatorScreen } from './CalculatorScreen';
+import { DocumentComparisonScreen } from './DocumentComparisonScreen';
+import { DocumentCropScreen } from './DocumentCropScreen';
+import { DocumentReadingScreen } from './DocumentReadingScreen';
+import { DocumentReviewScreen } from './DocumentReviewScreen';
+import { DocumentSourceScreen } from './DocumentSourceScreen';
 import { ProScreen } from './ProScreen';
 import { ResultScreen } from './ResultScreen';
+import { SavedComparisonScreen } from './SavedComparisonScreen';
 import { SourcesScreen } from './SourcesScreen';
 import { TabsScreen } from './TabsScreen';
 import { WaysToLeaveScreen } from './WaysToLeaveScreen';
@@ -25,6 +31,12 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="WaysToLeave" component={WaysToLeaveScreen} />
         <Stack.Screen name="Sources" component={SourcesScreen} />
         <Stack.Screen name="Pro" component={ProScreen} />
+        <Stack.Screen name="DocumentSource" component={DocumentSourceScreen} />
+        <Stack.Screen name="DocumentCrop" component={DocumentCropScreen} />
+        <Stack.Screen name="DocumentReading" component={DocumentReadingScreen} />
+        <Stack.Screen name="DocumentReview" component={DocumentReviewScreen} />
+        <Stack.Screen name="DocumentComparison" component={DocumentComparisonScreen} />
+        <Stack.Screen name="SavedComparison" component={SavedComparisonScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -8,6 +8,7 @@ import { TabBar } from '../components/navigation/TabBar';
 import type { TabParams } from '../constants/routes';
 import { useAppTheme } from '../hooks/useAppTheme';
 import { useIsDrawerPermanent } from '../hooks/useIsDrawerPermanent';
+import { useRecoveredPhoto } from '../hooks/useRecoveredPhoto';
 import { HistoryScreen } from './HistoryScreen';
 import { HomeScreen } from './HomeScreen';
 import { MoreScreen } from './MoreScreen';
@@ -21,6 +22,7 @@ export function TabsScreen(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const isPermanent = useIsDrawerPermanent();
+  useRecoveredPhoto();
   return (
     <Drawer.Navigator
       drawerContent={(props) => <DrawerContent {...props} />}

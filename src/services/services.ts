@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { Billing } from './billing/billing';
+import type { DocumentFiles } from './documentFiles/documentFiles';
 import type { ReportExporter } from './report/reportExporter';
 import type { TextReader } from './textReader/textReader';
 
@@ -11,6 +12,7 @@ export interface Services {
   AdSlot: ComponentType;
   reportExporter: ReportExporter;
   getCurrentDate: () => Date;
+  documentFiles: DocumentFiles;
   textReader: TextReader;
   /** Mounted once, for the life of the app; `textReader` runs inside it. */
   TextReaderHost: ComponentType;

@@ -14,6 +14,10 @@ jest.mock(
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
 jest.mock('expo-localization', () => ({
   useLocales: jest.fn(() => [{ languageCode: 'pt', languageTag: 'pt-BR' }]),
 }));

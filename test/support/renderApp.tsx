@@ -4,6 +4,8 @@ import { AdPlaceholder } from '../../dev/AdPlaceholder';
 import { FakeBilling } from '../../dev/billing.fake';
 import { createApp } from '../../src/App';
 import type { Services } from '../../src/services/services';
+import { createFakeDocumentFiles } from './documentFiles.fake';
+import { createFakeTextReader } from './textReader.fake';
 
 /** The day after the end date of the acceptance checks. */
 export const TEST_DATE = new Date(2026, 5, 16, 10);
@@ -15,7 +17,8 @@ export async function renderApp(overrides: Partial<Services> = {}) {
     AdSlot: AdPlaceholder,
     reportExporter: { exportReport: jest.fn() },
     getCurrentDate: () => TEST_DATE,
-    textReader: { read: async () => [] },
+    documentFiles: createFakeDocumentFiles(),
+    textReader: createFakeTextReader(),
     TextReaderHost: () => null,
     ...overrides,
   });

@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 
-import { MIN_TOUCH_SIZE, SPACING } from '../../constants/spacing';
+import { SPACING } from '../../constants/spacing';
 import { ActionButton } from '../layouts/ActionButton';
-import { AppIcon } from '../layouts/AppIcon';
-import { AppText } from '../layouts/AppText';
 import { AppDialog } from './AppDialog';
+import { RadioRow } from './RadioRow';
 
 export interface Choice<Value> {
   value: Value;
@@ -40,31 +38,16 @@ export function ChoiceDialog<Value>({
     >
       <View role="radiogroup" aria-label={title} style={styles.list}>
         {choices.map(({ value, label, description }) => (
-          <TouchableRipple
+          <RadioRow
             key={label}
-            role="radio"
-            aria-checked={value === selectedValue}
+            label={label}
+            description={description}
+            isSelected={value === selectedValue}
             onPress={() => {
               onDismiss();
               onSelect(value);
             }}
-          >
-            <View style={styles.row}>
-              {value === selectedValue ? (
-                <AppIcon name="radiobox-marked" color="primary" />
-              ) : (
-                <AppIcon name="radiobox-blank" />
-              )}
-              <View style={styles.texts}>
-                <AppText variant="labelLarge">{label}</AppText>
-                {description !== undefined && (
-                  <AppText variant="bodySmall" color="secondaryText">
-                    {description}
-                  </AppText>
-                )}
-              </View>
-            </View>
-          </TouchableRipple>
+          />
         ))}
       </View>
     </AppDialog>
@@ -73,13 +56,4 @@ export function ChoiceDialog<Value>({
 
 const styles = StyleSheet.create({
   list: { marginHorizontal: -SPACING.xl },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    minHeight: MIN_TOUCH_SIZE,
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.xl,
-    paddingVertical: SPACING.sm,
-  },
-  texts: { flex: 1 },
 });

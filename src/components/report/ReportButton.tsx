@@ -11,15 +11,20 @@ interface ReportButtonProps {
   calculation: Calculation;
   /** Adds the document check to the report. */
   comparison?: Comparison;
+  mode?: 'contained' | 'outlined';
 }
 
-export function ReportButton({ calculation, comparison }: ReportButtonProps): ReactElement {
+export function ReportButton({
+  calculation,
+  comparison,
+  mode = 'outlined',
+}: ReportButtonProps): ReactElement {
   const { t } = useTranslation('report');
   const runIfPro = useProGate();
   const { isExporting, exportReport } = useReportExport(calculation, comparison);
   return (
     <ActionButton
-      mode="outlined"
+      mode={mode}
       icon="file-pdf-box"
       label={t('action')}
       isLoading={isExporting}

@@ -9,7 +9,7 @@ import type { DocLine } from '../documentCheck';
 import { sumValues } from '../lineValues';
 
 /** Each is both an item and the input field that holds its amount. */
-const ADOPTABLE_FIELDS = ['finalMonthExtras', 'salaryAdvance', 'thirteenthAdvance'] as const;
+export const ADOPTABLE_FIELDS = ['finalMonthExtras', 'salaryAdvance', 'thirteenthAdvance'] as const;
 
 export type AdoptedAmounts = Pick<TerminationInput, (typeof ADOPTABLE_FIELDS)[number]>;
 

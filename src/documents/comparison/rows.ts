@@ -16,7 +16,7 @@ import {
   type DocumentSection,
 } from '../documentItems';
 import { sumValues } from '../lineValues';
-import type { ParsedLine } from '../parsing/parsedDocument';
+import type { LineMapping, ParsedLine } from '../parsing/parsedDocument';
 import { isAbove, isMatch } from './tolerance';
 
 /** What the calculation and the document each have for one item, group or unexpected line. */
@@ -102,4 +102,12 @@ export function sumDocumentItems(lines: ParsedLine[], itemIds: readonly Document
   return sumValues(
     lines.filter(({ mappedItemId }) => mappedItemId && itemIds.includes(mappedItemId)),
   );
+}
+
+/** The items that a correct document lists. */
+export function listExpectedMappings(breakdown: TerminationBreakdown): LineMapping[] {
+  return createRows(breakdown, []).map(({ itemId, section }) => ({
+    mappedItemId: itemId,
+    section,
+  }));
 }

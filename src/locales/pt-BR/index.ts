@@ -2,6 +2,7 @@ export { benefitTexts } from './benefitTexts';
 export { common } from './common';
 export { comparison } from './comparison';
 export { deductionTexts } from './deductionTexts';
+export { documentCheck } from './documentCheck';
 export { earningTexts } from './earningTexts';
 export { forms } from './forms';
 export { history } from './history';
