@@ -14,6 +14,7 @@ import { DeleteEntryDialog } from './DeleteEntryDialog';
 import { type EntryAction, EntryCard } from './EntryCard';
 import { groupEntriesByMonth } from './entrySections';
 import { LabelDialog } from './LabelDialog';
+import { UnreadableEntriesNotice } from './UnreadableEntriesNotice';
 
 /** In screen heights. Every card has a gesture handler, so few are kept mounted. */
 const RENDER_WINDOW_SIZE = 3;
@@ -42,6 +43,7 @@ export function EntryList({ entries }: { entries: HistoryEntry[] }): ReactElemen
         stickySectionHeadersEnabled={false}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
+        ListHeaderComponent={UnreadableEntriesNotice}
         renderSectionHeader={({ section }) => (
           <ContentColumn style={styles.cell}>
             <SectionTitle>{formatMonthAndYear(section.key, language)}</SectionTitle>

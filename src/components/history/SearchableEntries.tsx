@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Searchbar } from 'react-native-paper';
 
 import { SPACING } from '../../constants/spacing';
+import { useAppTheme } from '../../hooks/useAppTheme';
 import type { HistoryEntry } from '../../services/storage/historyStorage';
 import { ActionButton } from '../layouts/ActionButton';
 import { ContentColumn } from '../layouts/ContentColumn';
@@ -11,8 +12,12 @@ import { StateMessage } from '../layouts/StateMessage';
 import { EntryList } from './EntryList';
 import { searchEntries } from './entrySections';
 
+/** The placeholder has one line, which must fit a 320 dp screen. */
+const SEARCH_MAX_FONT_SCALE = 1.3;
+
 export function SearchableEntries({ entries }: { entries: HistoryEntry[] }): ReactElement {
   const { t } = useTranslation('history');
+  const { colors } = useAppTheme();
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   const matches = useMemo(() => searchEntries(entries, deferredQuery), [entries, deferredQuery]);
@@ -28,6 +33,9 @@ export function SearchableEntries({ entries }: { entries: HistoryEntry[] }): Rea
           searchAccessibilityLabel={t('search')}
           clearAccessibilityLabel={t('clearSearch')}
           autoCorrect={false}
+          maxFontSizeMultiplier={SEARCH_MAX_FONT_SCALE}
+          placeholderTextColor={colors.secondaryText}
+          inputStyle={{ color: colors.text }}
         />
       </ContentColumn>
       {matches.length > 0 ? (

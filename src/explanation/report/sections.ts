@@ -27,7 +27,7 @@ export function renderInputs({ inputSummary }: CalcResult, t: ReportTranslator):
     ({ label, value }) =>
       html`<div>
         <dt>${label}</dt>
-        <dd>${value}</dd>
+        ${value.split('; ').map((part) => html`<dd>${part}</dd>`)}
       </div>`,
   );
   return renderSection(t('inputs'), [html`<dl>${fields}</dl>`]);

@@ -48,6 +48,8 @@ export const REPORT_STYLE = html`<style>
   dl div { padding: 3pt 0; border-top: 0.5pt solid ${COLORS.divider}; }
   dd { font-weight: bold; }
 
+  /* The statement may continue on the next page, between two rows. */
+  .block:has(table) { break-inside: auto; page-break-inside: auto; }
   table { width: 100%; border-collapse: collapse; }
   th, td, .line, .columns { padding: 3pt 6pt; border-bottom: 0.5pt solid ${COLORS.divider}; }
   th, .columns { text-align: left; font-size: 8.5pt; font-weight: bold; border-bottom: 0.75pt solid ${COLORS.text}; }
@@ -55,12 +57,14 @@ export const REPORT_STYLE = html`<style>
   td .muted, h3 .muted { margin-left: 4pt; }
   .total td { font-weight: bold; border-top: 0.75pt solid ${COLORS.text}; }
   .total.net td { background: ${COLORS.background}; }
+  tr.muted td:first-child { padding-left: 16pt; }
 
   .item { padding: 7pt 0; border-top: 0.5pt solid ${COLORS.divider}; }
   .formula { margin: 4pt 0; padding: 4pt 8pt; background: ${COLORS.background}; font-size: 9pt; }
 
   .headline { font-size: 11pt; }
-  .cells { display: grid; grid-template-columns: 1fr repeat(3, 76pt) 66pt; column-gap: 4pt; }
+  .headline + p { text-align: right; }
+  .cells { display: grid; grid-template-columns: 1fr repeat(3, 84pt) 56pt; column-gap: 4pt; }
   .columns { margin-top: 6pt; }
   .status { white-space: normal; }
   .loss .status { color: ${COLORS.error}; }
@@ -68,6 +72,7 @@ export const REPORT_STYLE = html`<style>
   .settled .status { color: ${COLORS.success}; }
 
   .step { position: relative; margin-left: 3pt; padding: 0 0 7pt 14pt; border-left: 1pt solid ${COLORS.divider}; }
+  .block:last-child > .step { border-color: transparent; }
   .step::before {
     content: ''; position: absolute; top: 3pt; left: -4pt;
     width: 7pt; height: 7pt; border-radius: 50%; background: ${COLORS.primary};

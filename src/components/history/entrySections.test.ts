@@ -1,0 +1,47 @@
+import type { HistoryEntry } from '../../services/storage/historyStorage';
+import { groupEntriesByMonth, searchEntries } from './entrySections';
+
+function createEntry(label: string, date = new Date(2026, 5, 16)): HistoryEntry {
+  const createdAt = date.toISOString();
+  return {
+    id: label,
+    label,
+    type: 'net',
+    net: '1.00',
+    createdAt,
+    updatedAt: createdAt,
+    checkCount: 0,
+  };
+}
+
+describe('searchEntries', () => {
+  const entries = ['Saída da loja', 'FÉRIAS da Conceição', '13º (2026)'].map((label) =>
+    createEntry(label),
+  );
+
+  test.each([
+    ['saida', ['Saída da loja']],
+    ['SAÍDA', ['Saída da loja']],
+    ['conceicao ferias', ['FÉRIAS da Conceição']],
+    ['(20', ['13º (2026)']],
+    ['padaria', []],
+    ['  ', ['Saída da loja', 'FÉRIAS da Conceição', '13º (2026)']],
+  ])('"%s" finds %j', (query, expectedLabels) => {
+    expect(searchEntries(entries, query).map(({ label }) => label)).toEqual(expectedLabels);
+  });
+});
+
+test('groupEntriesByMonth splits at local midnight and by year', () => {
+  const sections = groupEntriesByMonth([
+    createEntry('a', new Date(2026, 6, 1, 0, 0)),
+    createEntry('b', new Date(2026, 5, 30, 23, 59)),
+    createEntry('c', new Date(2026, 5, 1)),
+    createEntry('d', new Date(2025, 5, 15)),
+  ]);
+
+  expect(sections.map(({ key, data }) => [key, data.length])).toEqual([
+    ['2026-07-01', 1],
+    ['2026-06-01', 2],
+    ['2025-06-01', 1],
+  ]);
+});

@@ -1,0 +1,100 @@
+import type { Page } from '@playwright/test';
+
+import { i18n } from '../../src/locales/i18n';
+import { getSummaryKey } from '../../src/services/storage/historyKeys';
+import { serializeRecord } from '../../src/services/storage/storedRecord';
+import { grantPro } from '../e2e/billing';
+import { calculateSample } from '../e2e/calculators';
+import { openHistoryTab, openProHistory } from '../e2e/history';
+import { openPreview } from '../e2e/preview';
+import { seedStorage } from '../e2e/storage';
+import { createSummaryRecords, FORMAT_ONE_RECORDS } from '../support/historyRecords';
+import { defineScene } from './defineScene';
+
+const ENTRY_LABEL = 'Saída da loja';
+
+const LONG_ENTRY = {
+  id: 'long',
+  label: 'Rescisão do Supermercado e Distribuidora Nossa Senhora Ltda',
+  type: 'termination',
+  net: '18034694.72',
+  createdAt: '2026-06-16T14:00:00.000Z',
+  updatedAt: '2026-06-16T14:00:00.000Z',
+};
+
+async function openMenu(page: Page) {
+  await openProHistory(page, FORMAT_ONE_RECORDS);
+  await page
+    .getByRole('button', { name: i18n.t('history:options', { label: ENTRY_LABEL }) })
+    .click();
+}
+
+async function openSaveDialog(page: Page) {
+  await grantPro(page);
+  await openPreview(page);
+  await calculateSample(page, 'termination');
+  await page.getByRole('button', { name: i18n.t('history:save.action') }).click();
+}
+
+function confirmSave(page: Page) {
+  return page
+    .getByRole('dialog')
+    .getByRole('button', { name: i18n.t('history:save.action') })
+    .click();
+}
+
+defineScene('history', (page) => openProHistory(page, FORMAT_ONE_RECORDS));
+
+defineScene('history-locked', async (page) => {
+  await openPreview(page);
+  await openHistoryTab(page);
+});
+
+defineScene('history-empty', (page) => openProHistory(page));
+
+defineScene('history-no-match', async (page) => {
+  await openProHistory(page, FORMAT_ONE_RECORDS);
+  await page.getByPlaceholder(i18n.t('history:search')).fill('padaria');
+});
+
+defineScene('history-long-and-corrupt', (page) =>
+  openProHistory(page, {
+    [getSummaryKey('corrupt')]: '{',
+    [getSummaryKey(LONG_ENTRY.id)]: serializeRecord(LONG_ENTRY),
+  }),
+);
+
+defineScene('history-failed', async (page) => {
+  await page.addInitScript(() => {
+    Storage.prototype.key = () => {
+      throw new Error('Storage is unavailable');
+    };
+  });
+  await openProHistory(page);
+});
+
+for (const action of ['rename', 'delete'] as const) {
+  defineScene(`history-${action}`, async (page) => {
+    await openMenu(page);
+    await page.getByRole('menuitem', { name: i18n.t(`history:${action}.action`) }).click();
+  });
+}
+
+defineScene('history-entry', async (page) => {
+  await openProHistory(page, FORMAT_ONE_RECORDS);
+  await page.getByText(ENTRY_LABEL).click();
+  await page.getByText(i18n.t('history:stored.reuse')).waitFor();
+});
+
+defineScene('save', openSaveDialog);
+
+defineScene('save-done', async (page) => {
+  await openSaveDialog(page);
+  await confirmSave(page);
+});
+
+defineScene('save-history-full', async (page) => {
+  await seedStorage(page, createSummaryRecords(1000));
+  await openSaveDialog(page);
+  await confirmSave(page);
+});
