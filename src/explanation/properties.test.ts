@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { calcInputArbitrary, PROPERTY_OPTIONS } from '../../test/support/calcInputArbitraries';
 import { isEquationTrue } from '../../test/support/evaluateFormula';

@@ -1,4 +1,4 @@
-import fc, { type Arbitrary } from 'fast-check';
+import * as fc from 'fast-check';
 
 import {
   addDays,
@@ -19,17 +19,17 @@ import {
 
 export const PROPERTY_OPTIONS = { seed: 20260615, numRuns: 250 };
 
-function createAmount(minimumReais: number, maximumReais: number): Arbitrary<string> {
+function createAmount(minimumReais: number, maximumReais: number): fc.Arbitrary<string> {
   return fc
     .noBias(fc.integer({ min: minimumReais * 100, max: maximumReais * 100 }))
     .map((centavos) => `${Math.floor(centavos / 100)}.${String(centavos % 100).padStart(2, '0')}`);
 }
 
-function createInteger(field: IntegerField): Arbitrary<number> {
+function createInteger(field: IntegerField): fc.Arbitrary<number> {
   return fc.integer({ min: INTEGER_RANGES[field].minimum, max: INTEGER_RANGES[field].maximum });
 }
 
-function makeOptional<Value>(value: Arbitrary<Value>): Arbitrary<Value | undefined> {
+function makeOptional<Value>(value: fc.Arbitrary<Value>): fc.Arbitrary<Value | undefined> {
   return fc.oneof(fc.constant(undefined), value);
 }
 
@@ -93,7 +93,7 @@ const terminationDates = fc.record({
 });
 
 /** Valid, with every optional field, including ones that the reason ignores. */
-export const terminationArbitrary: Arbitrary<TerminationInput> = fc
+export const terminationArbitrary: fc.Arbitrary<TerminationInput> = fc
   .tuple(terminationFields, terminationDates)
   .map(([fields, { endDate, serviceDays, remainingDays, paymentDays }]) => {
     const isFixedTerm = REASON_RULES[fields.reason].earlyEndBy !== undefined;
@@ -114,7 +114,7 @@ export const terminationArbitrary: Arbitrary<TerminationInput> = fc
     };
   });
 
-const otherCalculatorArbitrary: Arbitrary<CalcInput> = fc.oneof(
+const otherCalculatorArbitrary: fc.Arbitrary<CalcInput> = fc.oneof(
   fc.record({
     type: fc.constant('unemployment'),
     ...datedFields,
@@ -163,7 +163,7 @@ const otherCalculatorArbitrary: Arbitrary<CalcInput> = fc.oneof(
 );
 
 /** A valid input of any of the six calculators. Half are terminations. */
-export const calcInputArbitrary: Arbitrary<CalcInput> = fc.oneof(
+export const calcInputArbitrary: fc.Arbitrary<CalcInput> = fc.oneof(
   terminationArbitrary,
   otherCalculatorArbitrary.filter((input) => validateInput(input).length === 0),
 );

@@ -1,5 +1,5 @@
 // Prints the process's UTC offset and a digest of seeded results, for comparison across time zones.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createHash } from 'node:crypto';
 
 import { calculateBreakdown, countMonthDays, findUpcomingGains } from '../../src/engine';

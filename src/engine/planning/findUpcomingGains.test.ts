@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { PROPERTY_OPTIONS, terminationArbitrary } from '../../../test/support/calcInputArbitraries';
 import { EARLY_END, TERMINATION } from '../../../test/support/calcInputs';
