@@ -59,7 +59,7 @@ describe('items', () => {
       'Base: R$ 1.500,00 + R$ 250,00 = R$ 1.750,00',
       '1ª faixa: R$ 1.621,00 × 7,5% = R$ 121,575',
       '2ª faixa: R$ 129,00 × 9% = R$ 11,61',
-      'Total: R$ 121,575 + R$ 11,61 = R$ 133,19',
+      'Total arredondado: R$ 121,575 + R$ 11,61 = R$ 133,19',
     ]);
   });
 
@@ -103,8 +103,44 @@ describe('items', () => {
 
     expect(listFormulaLines(input, 'noticeDeduction')).toEqual([
       'R$ 3.000,00 ÷ 30 × 30 dias = R$ 3.000,00',
-      'Limitado ao que sobra: R$ 1.083,33 − R$ 56,25 = R$ 1.027,08',
+      'Limitado ao que sobra: R$ 1.083,33 a receber − R$ 56,25 de descontos anteriores = R$ 1.027,08',
     ]);
+  });
+
+  test('absences scale only the projected months of the current period', () => {
+    const input = { ...TERMINATION, hireDate: '2015-07-10', unjustifiedAbsences: 10 };
+
+    expect(listFormulaLines(input, 'vacationOnNotice')).toEqual([
+      '(1 mês × 24 dias ÷ 30 + 1 mês) × R$ 3.000,00 ÷ 12 = R$ 450,00',
+    ]);
+  });
+
+  test('a period that completes on the last day is added in days', () => {
+    const input = {
+      ...TERMINATION,
+      hireDate: '2024-06-16',
+      accruedVacationPeriods: 1,
+      usedVacationDays: 10,
+    };
+
+    expect(listFormulaLines(input, 'accruedVacation')).toEqual([
+      '30 dias × 1 período − 10 dias já usados + 30 dias do período que fecha no último dia = 50 dias',
+      'R$ 3.000,00 ÷ 30 × 50 dias = R$ 5.000,00',
+    ]);
+  });
+
+  test('a tax too small to withhold says so', () => {
+    expect(listFormulaLines({ ...NET_SALARY, grossSalary: '5020.00' }, 'incomeTax')?.at(-1)).toBe(
+      'Imposto de até R$ 10,00 não é descontado = R$ 0,00',
+    );
+  });
+
+  test('tax already withheld from a paid 13th is subtracted', () => {
+    const input = { ...TERMINATION, endDate: '2026-12-28', isThirteenthPaid: true };
+
+    expect(listFormulaLines(input, 'inssOnThirteenth')?.at(-1)).toBe(
+      'Menos o que já foi descontado: R$ 278,60 − R$ 248,60 = R$ 30,00',
+    );
   });
 
   test('an agreement is not eligible for unemployment insurance', () => {

@@ -11,7 +11,7 @@ import * as incomeTax from './incomeTaxItems';
 import * as inss from './inssItems';
 import type { ItemExplainer, ItemText } from './itemText';
 import * as salary from './salaryItems';
-import { writeMoneyStep, writeSubtraction } from './steps';
+import { writeMoneyStep } from './steps';
 import * as thirteenth from './thirteenthItems';
 import * as unemployment from './unemploymentItems';
 import * as vacation from './vacationItems';
@@ -77,7 +77,10 @@ function createItemText<Id extends ItemId>(
   const { cap } = item;
   if (!cap) return explain(item, t, calculatorType);
   const text = explain({ ...item, amount: cap.uncappedAmount }, t, calculatorType);
-  const remainder = writeSubtraction(cap.earnings, cap.earlierDeductions);
+  const remainder = t.deductionTexts('cap.remainder', {
+    earnings: formatMoney(cap.earnings),
+    deductions: formatMoney(cap.earlierDeductions),
+  });
   return {
     ...text,
     steps: [...text.steps, writeMoneyStep(remainder, item.amount, t.deductionTexts('cap.step'))],

@@ -6,13 +6,14 @@ export const deductionTexts: Translation<typeof portuguese> = {
   alreadyWithheld: 'Less what was already withheld',
   cap: {
     step: 'Limited to what is left',
+    remainder: '{{earnings}} due to you − {{deductions}} earlier deductions',
     rationale: 'The deduction would be {{amount}}, but termination pay cannot be negative.',
   },
   inss: {
     shortLabel: 'INSS',
     base: 'Base',
     bracket: 'Bracket {{number}}',
-    total: 'Total',
+    total: 'Rounded total',
     segment: 'Part charged {{rate}}',
     rationale:
       'Your social security contribution. Each bracket of the amount is charged its own rate.',

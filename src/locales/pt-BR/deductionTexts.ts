@@ -3,20 +3,21 @@ export const deductionTexts = {
   alreadyWithheld: 'Menos o que já foi descontado',
   cap: {
     step: 'Limitado ao que sobra',
+    remainder: '{{earnings}} a receber − {{deductions}} de descontos anteriores',
     rationale: 'O desconto seria de {{amount}}, mas a rescisão não pode ficar negativa.',
   },
   inss: {
     shortLabel: 'INSS',
     base: 'Base',
     bracket: '{{number}}ª faixa',
-    total: 'Total',
+    total: 'Total arredondado',
     segment: 'Parte que paga {{rate}}',
     rationale:
       'É a sua contribuição para a Previdência. Cada faixa do valor paga a sua própria porcentagem.',
     ceiling: 'O que passa do teto de {{amount}} não paga INSS.',
     termination: 'Aviso indenizado, férias da rescisão e multa do FGTS não pagam INSS.',
     truncation:
-      'No documento da empresa o valor pode vir até 2 centavos menor, porque o eSocial corta os centavos de cada faixa.',
+      'No documento da empresa o valor pode vir até 2 centavos menor, porque o eSocial corta as frações de centavo de cada faixa.',
   },
   incomeTax: {
     exempt: 'Isento',
