@@ -14,7 +14,7 @@ export { calculateServiceLength, type ServiceLength } from './calendar/serviceLe
 export * from './calendar/workweek';
 export * from './input';
 export * from './itemIds';
-export { findItem, ZERO_AMOUNT } from './items';
+export { findItem } from './items';
 export type * from './legalReferences';
 export {
   addMoney,
@@ -27,6 +27,7 @@ export {
   subtractMoney,
   sumMoney,
   toDecimalString,
+  ZERO_AMOUNT,
   ZERO_MONEY,
   type Money,
 } from './money';

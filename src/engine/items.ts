@@ -1,5 +1,4 @@
 import type { BreakdownItem, ItemOf, ItemTotals } from './breakdown';
-import type { DecimalString } from './input';
 import type { ItemId, ItemKind } from './itemIds';
 import type { LegalReferenceId } from './legalReferences';
 import {
@@ -7,12 +6,11 @@ import {
   subtractMoney,
   sumMoney,
   toDecimalString,
+  ZERO_AMOUNT,
   ZERO_MONEY,
   type Money,
 } from './money';
 import type { ItemOperands, Sum } from './operands';
-
-export const ZERO_AMOUNT: DecimalString = toDecimalString(ZERO_MONEY);
 
 /** These items explain why they are zero. Every other zero item is omitted. */
 const ITEMS_KEPT_AT_ZERO: readonly ItemId[] = [
@@ -44,7 +42,7 @@ export function findItem<Id extends ItemId>(
 
 /** Zero for an absent item. */
 export function getItemAmount(item: Pick<BreakdownItem, 'amount'> | undefined): Money {
-  return item && item.amount !== ZERO_AMOUNT ? parseMoney(item.amount) : ZERO_MONEY;
+  return item ? parseMoney(item.amount) : ZERO_MONEY;
 }
 
 export function sumItems(items: readonly OptionalItem[]): Money {

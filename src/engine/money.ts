@@ -24,6 +24,9 @@ export interface Money {
 
 export const ZERO_MONEY: Money = { [UNITS]: bigInt.zero };
 
+/** Most optional items are zero, so the conversions and the division skip that value. */
+export const ZERO_AMOUNT: DecimalString = '0.00';
+
 function parseUnits(text: DecimalString): BigInteger {
   const digits = text.replace('.', '');
   const placeCount = digits === text ? 0 : digits.length - text.indexOf('.');
@@ -40,6 +43,7 @@ function parseUnits(text: DecimalString): BigInteger {
 
 /** Rounds `units ÷ divisor` to centavos; a half centavo rounds away from zero. */
 function divideToCentavos(units: BigInteger, divisor: number): Money {
+  if (units.isZero()) return ZERO_MONEY;
   const step = UNITS_PER_CENTAVO.multiply(divisor);
   const halfStep = step.divide(units.isNegative() ? -2 : 2);
   return { [UNITS]: units.add(halfStep).divide(step).multiply(UNITS_PER_CENTAVO) };
@@ -47,12 +51,13 @@ function divideToCentavos(units: BigInteger, divisor: number): Money {
 
 /** Throws a `RangeError` unless `text` is a decimal string. */
 export function parseMoney(text: DecimalString): Money {
-  return { [UNITS]: parseUnits(text) };
+  return text === ZERO_AMOUNT ? ZERO_MONEY : { [UNITS]: parseUnits(text) };
 }
 
 /** Writes two decimal places, and more only for a fraction of a centavo (`"121.575"`). */
 export function toDecimalString(amount: Money): DecimalString {
   const units = amount[UNITS];
+  if (units.isZero()) return ZERO_AMOUNT;
   const digits = units
     .abs()
     .toString()

@@ -1,7 +1,7 @@
 import type { BreakdownItem, ItemOf, SimpleBreakdown } from '../breakdown';
 import { listCommonWarnings } from '../commonWarnings';
 import type { DecimalString, TerminationReason, UnemploymentInput } from '../input';
-import { calculateTotals, createItem, getItemAmount, ZERO_AMOUNT } from '../items';
+import { calculateTotals, createItem, getItemAmount } from '../items';
 import {
   addMoney,
   applyRate,
@@ -15,6 +15,7 @@ import {
   subtractMoney,
   sumMoney,
   toDecimalString,
+  ZERO_AMOUNT,
   ZERO_MONEY,
   type Money,
 } from '../money';

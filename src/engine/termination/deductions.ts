@@ -1,9 +1,9 @@
 import type { BreakdownItem } from '../breakdown';
 import { createEnteredDeduction } from '../commonItems';
 import type { DecimalString, TerminationInput } from '../input';
-import { createItem, createItemSum, getItemAmount, ZERO_AMOUNT, type OptionalItem } from '../items';
+import { createItem, createItemSum, getItemAmount, type OptionalItem } from '../items';
 import type { LegalReferenceId } from '../legalReferences';
-import { subtractDownToZero } from '../money';
+import { subtractDownToZero, ZERO_AMOUNT } from '../money';
 import type { Sum } from '../operands';
 import { createIncomeTaxItem, listIncomeTaxLaws } from '../taxes/incomeTax';
 import { createInssItem } from '../taxes/inss';

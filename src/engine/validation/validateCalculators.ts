@@ -2,8 +2,15 @@ import { calculateNetSalary } from '../calculators/netSalary';
 import { calculateGrossThirteenth } from '../calculators/thirteenth';
 import { getYearEnd } from '../calendar/isoDate';
 import { TERMINATION_REASONS, type NetSalaryInput } from '../input';
-import { getItemAmount, ZERO_AMOUNT } from '../items';
-import { exceedsMoney, isZeroMoney, parseMoney, subtractMoney, toDecimalString } from '../money';
+import { getItemAmount } from '../items';
+import {
+  exceedsMoney,
+  isZeroMoney,
+  parseMoney,
+  subtractMoney,
+  toDecimalString,
+  ZERO_AMOUNT,
+} from '../money';
 import { allowField, checkField, checkFields, omitInvalidFields, requireField } from './fieldRules';
 import { MAXIMUM_SALARY_COUNT } from './ranges';
 import type { PartialCalcInput, ValidationError } from './validationError';
