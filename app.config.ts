@@ -1,6 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
 
 const APPLICATION_ID = 'br.com.acertocerto.app';
+/** Both stores need a higher number for each upload. The version comes from package.json. */
+const BUILD_NUMBER = 1;
 const BRAND_COLOR = '#0088CE';
 const DARK_SPLASH_COLOR = '#0B3550';
 
@@ -33,6 +35,7 @@ const config: ExpoConfig = {
   },
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber: String(BUILD_NUMBER),
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
@@ -42,6 +45,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: BUILD_NUMBER,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',

@@ -45,10 +45,10 @@ const styles = StyleSheet.create({
     top: '30%',
     right: 0,
     gap: SPACING.sm,
-    padding: SPACING.sm,
+    padding: SPACING.xs,
     borderTopLeftRadius: RADIUS.tag,
     borderBottomLeftRadius: RADIUS.tag,
     backgroundColor: DARK_PALETTE.surface,
   },
-  text: { color: DARK_PALETTE.text, fontSize: 12 },
+  text: { color: DARK_PALETTE.text, fontSize: 11 },
 });

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { useStores } from '../contexts/AppContext';
 import type { PurchaseStatus } from '../stores/entitlementStore';
 
-type RequestType = 'buy' | 'restore';
+export type RequestType = 'buy' | 'restore';
 export type UnsuccessfulStatus = Exclude<PurchaseStatus, 'success'>;
 
 interface PurchaseRequest {

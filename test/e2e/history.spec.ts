@@ -12,6 +12,7 @@ test('a swipe deletes an entry after confirmation', async ({ page }) => {
 
   await expect(page.getByText('Cálculo excluído.')).toBeVisible();
   await expect(page.getByText('Extras de maio')).toBeHidden();
+  await expect(page.getByRole('button', { name: 'Opções de Saída da loja' })).toBeVisible();
 });
 
 test('the menu renames an entry, which a search then finds', async ({ page }) => {

@@ -174,7 +174,7 @@ describe('ad', () => {
   test('of the release opens the Pro screen', async () => {
     await renderApp({ AdSlot: ProBanner });
 
-    await pressButton(/Confira, guarde e exporte/);
+    await pressButton(/Confira e guarde com o Pro/);
 
     expect(await screen.findByRole('button', { name: 'Restaurar compra' })).toBeVisible();
   });

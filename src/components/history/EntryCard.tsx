@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
+import { MIN_TOUCH_SIZE } from '../../constants/spacing';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import type { HistoryEntry } from '../../services/storage/historyStorage';
 import { EntryDetails } from './EntryDetails';
@@ -31,7 +32,7 @@ export const EntryCard = memo(function EntryCard({
 
   return (
     <SwipeToDelete onDelete={() => requestAction('delete')}>
-      <View style={[styles.card, { backgroundColor: colors.surface }]}>
+      <View style={{ backgroundColor: colors.surface }}>
         <TouchableRipple
           role="button"
           accessibilityActions={EDIT_ACTION_TYPES.map((name) => ({
@@ -48,17 +49,19 @@ export const EntryCard = memo(function EntryCard({
         >
           <EntryDetails entry={entry} />
         </TouchableRipple>
-        <EntryMenu
-          entryLabel={entry.label}
-          onRename={() => requestAction('rename')}
-          onDelete={() => requestAction('delete')}
-        />
+        <View style={styles.menu}>
+          <EntryMenu
+            entryLabel={entry.label}
+            onRename={() => requestAction('rename')}
+            onDelete={() => requestAction('delete')}
+          />
+        </View>
       </View>
     </SwipeToDelete>
   );
 });
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center' },
-  details: { flex: 1 },
+  details: { paddingRight: MIN_TOUCH_SIZE },
+  menu: { position: 'absolute', top: 0, right: 0, bottom: 0, justifyContent: 'center' },
 });

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { useHistoryErrorText } from '../../hooks/useHistoryErrorText';
 import { FieldMessage } from '../forms/FieldMessage';
 import { OutlinedInput } from '../forms/OutlinedInput';
@@ -26,6 +27,7 @@ export function LabelDialog({
   onClose,
 }: LabelDialogProps): ReactElement {
   const { t } = useTranslation(['history', 'common']);
+  const { colors } = useAppTheme();
   const getErrorText = useHistoryErrorText();
   const [label, setLabel] = useState(initialLabel);
   const [errorText, setErrorText] = useState<string>();
@@ -63,6 +65,7 @@ export function LabelDialog({
           maxLength={MAX_LABEL_LENGTH}
           selectTextOnFocus
           returnKeyType="done"
+          style={{ backgroundColor: colors.surface }}
           onChangeText={changeLabel}
           onSubmitEditing={submitLabel}
         />

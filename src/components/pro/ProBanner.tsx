@@ -31,7 +31,7 @@ export function ProBanner(): ReactElement {
             {t('banner.title')}
           </AppText>
           <AppText variant="bodySmall" color="onHeader" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-            {t('banner.label')} · {t('tagline')}
+            {t('banner.label')} · {t('banner.text')}
           </AppText>
         </View>
         <AppIcon name="chevron-right" color="onHeader" />

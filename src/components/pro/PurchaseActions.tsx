@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useProProduct } from '../../hooks/useProProduct';
-import { usePurchaseRequest } from '../../hooks/usePurchaseRequest';
+import { type RequestType, usePurchaseRequest } from '../../hooks/usePurchaseRequest';
 import { ActionButton } from '../layouts/ActionButton';
 import { PriceStatus } from './PriceStatus';
 import { PurchaseNotice } from './PurchaseNotice';
@@ -15,6 +15,12 @@ export function PurchaseActions(): ReactElement {
   const buyLabel =
     product.status === 'available' ? t('buyFor', { price: product.displayPrice }) : t('buy');
 
+  function startRequest(type: RequestType): void {
+    // The outcome replaces the price's retry button, so each request retries the price too.
+    if (product.status !== 'available') reloadProduct();
+    void sendRequest(type);
+  }
+
   return (
     <>
       {status !== null && <PurchaseNotice status={status} />}
@@ -24,13 +30,13 @@ export function PurchaseActions(): ReactElement {
       <ActionButton
         label={runningRequest === 'buy' ? t('buying') : buyLabel}
         isLoading={runningRequest === 'buy'}
-        onPress={() => void sendRequest('buy')}
+        onPress={() => startRequest('buy')}
       />
       <ActionButton
         mode="text"
         label={t('restore')}
         isLoading={runningRequest === 'restore'}
-        onPress={() => void sendRequest('restore')}
+        onPress={() => startRequest('restore')}
       />
     </>
   );

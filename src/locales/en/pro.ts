@@ -45,5 +45,5 @@ export const pro: Translation<typeof portuguese> = {
       text: 'Check that the store is signed in to the account you bought it with.',
     },
   },
-  banner: { label: 'Ad', title: 'Check, save and export with Pro' },
+  banner: { label: 'Ad', title: 'Check and save with Pro', text: 'One-time payment' },
 };

@@ -3,6 +3,7 @@ import type { Translation } from '../translation';
 
 export const report: Translation<typeof portuguese> = {
   action: 'PDF report',
+  shortAction: 'PDF',
   failed: 'The PDF could not be made. Your result is still here; try again.',
   title: 'Calculation report',
   fileNames: {

@@ -48,5 +48,5 @@ export const pro = {
       text: 'Veja se a loja está na mesma conta que você usou para comprar.',
     },
   },
-  banner: { label: 'Anúncio', title: 'Confira, guarde e exporte com o Pro' },
+  banner: { label: 'Anúncio', title: 'Confira e guarde com o Pro', text: 'Pagamento único' },
 } as const;

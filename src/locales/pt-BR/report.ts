@@ -1,5 +1,6 @@
 export const report = {
   action: 'Relatório PDF',
+  shortAction: 'PDF',
   failed: 'Não foi possível gerar o PDF. Seu resultado continua aqui; tente de novo.',
   title: 'Memória de cálculo',
   fileNames: {
