@@ -6,6 +6,7 @@ export { createContractPrefill } from './contractPrefill';
 export * from './documentCheck';
 export * from './documentItems';
 export * from './parsing/checkTotals';
+export { findLineItemId } from './parsing/mapRows';
 export { normalizeText } from './parsing/normalizeText';
 export { getLineLabel } from './parsing/pairs';
 export * from './parsing/parsedDocument';

@@ -99,11 +99,12 @@ const DEDUCTION_RULES: LabelRule[] = [
     itemId: 'otherDeductions',
   },
   {
-    patterns: [/sindic|contrib|mensalidade|uniforme|\bfaltas?\b|\batrasos?\b|outros desc|copart/],
+    patterns: [/sindic|contrib|mensalidade|uniforme|\bfaltas?\b|\batrasos?\b|copart/],
     itemId: 'otherDeductions',
   },
   { patterns: [ADVANCE], itemId: 'salaryAdvance', alternatives: ['thirteenthAdvance'] },
   { patterns: [/^(?:desc\w* )?(?:de )?vales?(?: sal\w*)?$/], itemId: 'salaryAdvance' },
+  { patterns: [/outros desc/], itemId: 'otherDeductions' },
 ];
 
 const DEDUCTION_MARKERS = [

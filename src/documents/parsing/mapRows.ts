@@ -3,6 +3,7 @@ import type { DocumentItemId, DocumentSection } from '../documentItems';
 import { hasDeductionSign, parseAmount } from './amounts';
 import { getFormItemId, getFormSection, isFormCode, repairFormCode } from './formCodes';
 import { findLabelRule, guessLabelSection, isDeductionLabel } from './labelRules';
+import { splitPairs } from './pairs';
 import type { ParsedLine } from './parsedDocument';
 import type { TableRow } from './tableRows';
 
@@ -71,4 +72,13 @@ export function mapRows(rows: TableRow[]): MappedRow[] {
       return { ...row, code, value, section, mappedItemId };
     })
     .filter(({ value }) => value !== ZERO_AMOUNT);
+}
+
+/** The item of a line that was left unmapped because its value was unreadable. */
+export function findLineItemId({
+  rawText,
+  section,
+}: Pick<ParsedLine, 'rawText' | 'section'>): DocumentItemId | null {
+  const [pair] = splitPairs([rawText]);
+  return selectItemId(pair?.label ?? '', null, section);
 }

@@ -104,6 +104,11 @@ describe('labels', () => {
     ['Empréstimo em Consignação', 'payrollLoan'],
     ['Aviso Prévio Indenizado', 'noticeDeduction'],
     ['Vale-Transporte', 'otherDeductions'],
+    ['Plano de Saúde Dependente', 'otherDeductions'],
+    ['Transporte', 'otherDeductions'],
+    ['IRRF 1 dependente', 'incomeTax'],
+    ['115.4 Outros Descontos (Adiantamento)', 'salaryAdvance'],
+    ['116 Valor líquido de TRCT quitado', null],
     ['Previdência Privada', null],
     ['104 Indenização Art. 480 CLT', null],
     ['115.2 Quebra de material', 'otherDeductions'],
@@ -257,6 +262,15 @@ describe('full-width lines', () => {
   });
 });
 
+test('reads totals that are labelled by their section alone', () => {
+  const lines = ['Férias 900,00', 'PROVENTOS 900,00', 'DESCONTOS 50,00', 'A RECEBER 850,00'];
+  expect(parseDocumentLines(lines).totals).toEqual({
+    gross: '900.00',
+    deductions: '50.00',
+    net: '850.00',
+  });
+});
+
 describe('contract fields', () => {
   test.each([
     ['Despedida sem justa causa, pelo empregador', 'withoutCause'],
@@ -284,6 +298,8 @@ describe('personal data', () => {
     ['a statement', SHORT_NOTICE_STATEMENT_LINES],
     ['a line with the salary', ['Nome: JOANA QUINTELA CPF 123.456.789-09 Salário 3.000,00']],
     ['an unlabelled line', ['000123 JOANA QUINTELA Balconista 3.000,00']],
+    ['a registration line', ['PROVENTOS', 'JOANA QUINTELA Matrícula 12345']],
+    ['a repeated header', ['JOANA QUINTELA 3.000,00', 'Férias 10,00', 'JOANA QUINTELA 3.000,00']],
     ['a receipt', ['PROVENTOS', 'Eu, JOANA QUINTELA, recebi R$ 7.837,65']],
     ['an alimony line', ['100 Pensão Alimentícia - JOANA QUINTELA 300,00']],
     ['a loan line', ['DESCONTOS', 'Empréstimo CPF 123.456.789-09 300,00']],

@@ -1,7 +1,8 @@
+import { guessLabelSection } from './labelRules';
 import { normalizeText } from './normalizeText';
 
 const NAME_FIELD =
-  /\b(?:razao social(?:\/nome)?|nome(?: d[ao] \w+)?:?|(?:empregad[oa]r?|funcionari[oa]|colaboradora?|trabalhadora?|empresa):)[ :\d]*([a-z ]+)/g;
+  /\b(?:razao social(?:\/nome)?|nome(?! da entidade)(?: d[ao] \w+)?:?|(?:empregad[oa]r?|funcionari[oa]|colaboradora?|trabalhadora?|empresa):)[ :\d]*([a-z ]+)/g;
 const WORD_AFTER_NAME = /\b(?:cpf|cnpj|pis|ctps|cargo|funcao|admissao|matricula|salario|data)\b.*/;
 const PERSONAL_FIELD =
   /\b(?:nome|razao social|cpf|cnpj|pis|pasep|ctps|cep|endereco|bairro|rua|avenida|ltda|beneficiari[oa]|favorecid[oa])\b|(?:empregad[oa]r?|funcionari[oa]|colaboradora?|trabalhadora?|cargo):/;
@@ -11,7 +12,7 @@ const IDENTIFIER = /\d{3}\D?\d{3}\D?\d{2}|\d{5}-\d{3}|\d{3}\.\d{5}/;
 const ALIMONY_LABEL = /^.*?\bpens\S*(?: alim\S*)?(?: (?:s\/|sobre) ?(?:13\S*|f[eé]rias))?/i;
 const MIN_NAME_WORD_LENGTH = 3;
 
-/** The normalized words of every name that `lines` give in a labelled field. */
+/** The normalized words of every name that `lines` give in a labelled field, payroll terms aside. */
 export function findNameWords(lines: string[]): Set<string> {
   const names = lines.flatMap((line) =>
     [...normalizeText(line).matchAll(NAME_FIELD)].map(([, name = '']) =>
@@ -19,7 +20,11 @@ export function findNameWords(lines: string[]): Set<string> {
     ),
   );
   return new Set(
-    names.flatMap((name) => name.split(' ')).filter((word) => word.length >= MIN_NAME_WORD_LENGTH),
+    names
+      .flatMap((name) => name.split(' '))
+      .filter(
+        (word) => word.length >= MIN_NAME_WORD_LENGTH && guessLabelSection(word) === undefined,
+      ),
   );
 }
 

@@ -21,7 +21,7 @@ const HEADING_FILLER =
 const FOOTER_HEADING = /^(?:bases?\b|informativ|informacoes|termo de (?:quitacao|homologacao))/;
 /** Amounts that are printed in or near the tables and are neither paid nor deducted. */
 const INFORMATIVE_LABEL =
-  /^(?:base|bc|b c|faixa|sub ?total|a transportar|transporte$)\b|\bbase (?:de )?(?:calc|inss|irrf|fgts)|\bsal\w* (?:de )?contr|^remuneracao|pensao.*(?:trct|fgts)|^(?!.*(?:multa|\b[24]0\b)).*\bf ?g ?t ?s\b|\b(?:recebi|declaro|importancia|quantia|dependentes?)\b/;
+  /^(?:base|bc|b c|faixa|sub ?total|a transportar|(?:n |no |numero |deducao )?(?:de |por )?dependentes?)\b|\bbase (?:de )?(?:calc|inss|irrf|fgts)|\bsal\w* (?:de )?contr|^remuneracao|pensao.*(?:trct|fgts)|^(?!.*(?:multa|\b[24]0\b)).*\bf ?g ?t ?s\b|\b(?:recebi|declaro|importancia|quantia)\b/;
 const SALARY_FIELD = /\b(?:salario|sal)(?: base| mensal| atual)?:?$/;
 
 function parseHeading({ label, code, amountWords }: Pair): TableRow['heading'] {
@@ -50,7 +50,9 @@ function isMoneyRow(pair: Pair, isInsideTable: boolean): boolean {
       isInsideTable && (isFormCode(code ?? '') || guessLabelSection(leadingLabel) !== undefined)
     );
   }
-  return isInsideTable || isFormCode(code ?? '') || guessLabelSection(label) !== undefined;
+  if (isFormCode(code ?? '') || guessLabelSection(label) !== undefined) return true;
+  // After an unknown label, bare digits are a registration number, not a damaged amount.
+  return isInsideTable && !/^\d+$/.test(amountWords.at(-1) ?? '');
 }
 
 /** Keeps the pairs that belong to the money tables, and collects the first value of each total. */
@@ -60,6 +62,7 @@ export function findTableRows(pairs: Pair[]): { rows: TableRow[]; totals: Docume
   let heading: TableRow['heading'];
   let precedingTotalCount = 0;
   let isInFooter = false;
+  const pageHeaderTexts = new Set<string>();
 
   for (const pair of pairs) {
     const pairTotals = parseTotals(pair, heading === 'both' ? undefined : heading);
@@ -76,8 +79,14 @@ export function findTableRows(pairs: Pair[]): { rows: TableRow[]; totals: Docume
       isInFooter = false;
     } else if (pair.amountWords.length === 0 && FOOTER_HEADING.test(pair.label)) {
       isInFooter = rows.length > 0;
-    } else if (!isInFooter && isMoneyRow(pair, heading !== undefined || rows.length > 0)) {
-      rows.push({ ...pair, heading, precedingTotalCount });
+    } else if (!isInFooter && !pageHeaderTexts.has(pair.text)) {
+      const isInsideTable = heading !== undefined || rows.length > 0;
+      if (isMoneyRow(pair, isInsideTable)) {
+        rows.push({ ...pair, heading, precedingTotalCount });
+      } else if (!isInsideTable && guessLabelSection(pair.label) === undefined) {
+        // A second page repeats it inside the table, and it may hold a name beside an amount.
+        pageHeaderTexts.add(pair.text);
+      }
     }
   }
   return { rows, totals };

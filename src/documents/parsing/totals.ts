@@ -5,17 +5,19 @@ import type { DocumentTotals } from './parsedDocument';
 
 type TotalName = keyof DocumentTotals;
 
-const NET = /\bliquido\b(?! (?:de )?\S*faltas)|\b(?:total|valor|saldo) a (?:receber|pagar)|\bliq\b/;
+const NET =
+  /\bliquido\b(?! (?:de )?\S*faltas)|(?:^|total |valor |saldo )a (?:receber|pagar)|\bliq\b/;
 const SUM = /^(?:valor )?(?:total|totais|tot|soma)\b|\b(?:total|totais) /;
+const SECTION_NAME = /^(?:(?:valor )?bruto|proventos|vencimentos|descontos|deducoes):?$/;
 const GROSS = /\bbruto\b|provent|vencim|credit|verbas|vantag|rendim|ganhos/;
 const DEDUCTIONS = /deduc|\bdesc|debit/;
 /** `Saldo de salário (líquido de faltas)` and `Total FGTS` are not totals of the document. */
-const OTHER_SUBJECT = /^saldo de|faltas|fgts|\bbase\b|ferias|\bhoras\b/;
+const OTHER_SUBJECT = /^saldo de|faltas|quitado|fgts|\bbase\b|ferias|\bhoras\b/;
 
 function getTotalNames({ label, amountWords }: Pair, section?: DocumentSection): TotalName[] {
   if (OTHER_SUBJECT.test(label)) return [];
   if (NET.test(label)) return ['net'];
-  if (!SUM.test(label)) return /^(?:valor )?bruto$/.test(label) ? ['gross'] : [];
+  if (!SUM.test(label) && !(SECTION_NAME.test(label) && amountWords.length > 0)) return [];
   if (GROSS.test(label)) return ['gross'];
   if (DEDUCTIONS.test(label)) return ['deductions'];
   if (amountWords.length > 1) return ['gross', 'deductions', 'net'];
