@@ -1,6 +1,11 @@
 import { useRef, useState } from 'react';
 
-import type { LineMapping, ParsedDocument, ParsedLine } from '../documents';
+import {
+  findLineItemId,
+  type LineMapping,
+  type ParsedDocument,
+  type ParsedLine,
+} from '../documents';
 import { formatMoney } from '../explanation';
 import { parseMoneyText } from '../forms/moneyText';
 
@@ -17,7 +22,8 @@ export interface EditableDocument {
   document: ParsedDocument;
   isEdited: boolean;
   addLines: (mappings: LineMapping[]) => void;
-  updateLine: (id: number, changes: Partial<EditableLine>) => void;
+  changeMapping: (id: number, mapping: LineMapping) => void;
+  changeValue: (line: EditableLine, valueText: string) => void;
   removeLine: (id: number) => void;
   restoreLine: (line: EditableLine) => void;
   discardTotals: () => void;
@@ -37,6 +43,10 @@ function toParsedLine({
   return { rawText, code, mappedItemId, section, value: parseMoneyText(valueText) ?? null };
 }
 
+export function isValueUnread({ rawText, valueText }: EditableLine): boolean {
+  return rawText !== '' && valueText === '';
+}
+
 export function isValueInvalid({ valueText }: EditableLine): boolean {
   return valueText !== '' && parseMoneyText(valueText) === undefined;
 }
@@ -46,6 +56,11 @@ export function useEditableDocument(readDocument: ParsedDocument): EditableDocum
   const [lines, setLines] = useState(initialLines);
   const [totals, setTotals] = useState(readDocument.totals);
   const nextIdRef = useRef(initialLines.length);
+
+  function updateLine(id: number, changes: Partial<EditableLine>): void {
+    setLines((current) => current.map((line) => (line.id === id ? { ...line, ...changes } : line)));
+  }
+
   return {
     lines,
     document: { ...readDocument, lines: lines.map(toParsedLine), totals },
@@ -56,10 +71,11 @@ export function useEditableDocument(readDocument: ParsedDocument): EditableDocum
       );
       setLines((current) => [...current, ...newLines]);
     },
-    updateLine: (id, changes) =>
-      setLines((current) =>
-        current.map((line) => (line.id === id ? { ...line, ...changes } : line)),
-      ),
+    changeMapping: updateLine,
+    changeValue(line, valueText) {
+      const mappedItemId = line.mappedItemId ?? (isValueUnread(line) ? findLineItemId(line) : null);
+      updateLine(line.id, { valueText, mappedItemId });
+    },
     removeLine: (id) => setLines((current) => current.filter((line) => line.id !== id)),
     restoreLine: (line) =>
       setLines((current) => [...current, line].sort((first, second) => first.id - second.id)),

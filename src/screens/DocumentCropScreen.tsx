@@ -7,8 +7,8 @@ import { PhotoCropper } from '../components/documents/PhotoCropper';
 import { StepHeading } from '../components/documents/StepHeading';
 import { StepIndicator } from '../components/documents/StepIndicator';
 import { ActionButton } from '../components/layouts/ActionButton';
+import { ButtonRow } from '../components/layouts/ButtonRow';
 import { ContentColumn } from '../components/layouts/ContentColumn';
-import { WrappingRow } from '../components/layouts/WrappingRow';
 import type { ScreenProps } from '../constants/routes';
 import { SPACING } from '../constants/spacing';
 import { useAppNavigation } from '../hooks/useAppNavigation';
@@ -24,7 +24,7 @@ export function DocumentCropScreen({ route }: ScreenProps<'DocumentCrop'>): Reac
   return (
     <DocumentCheckLayout
       actions={
-        <WrappingRow minChildWidth={88}>
+        <ButtonRow>
           <ActionButton
             mode="outlined"
             icon="rotate-right"
@@ -32,7 +32,7 @@ export function DocumentCropScreen({ route }: ScreenProps<'DocumentCrop'>): Reac
             onPress={() => setEdit(rotateEdit)}
           />
           <ActionButton label={t('crop.read')} onPress={readPhoto} />
-        </WrappingRow>
+        </ButtonRow>
       }
     >
       <ContentColumn style={styles.heading}>

@@ -49,6 +49,14 @@ describe('a line', () => {
     expect(screen.getByText('Valor ilegível: digite-o')).toBeOnTheScreen();
   });
 
+  test('takes the item of its label once its unreadable value is typed', async () => {
+    await readPdf(misread('3.500,00', '?'));
+    await pasteInField(NOTICE_FIELD, '3500');
+    expect(
+      screen.getByRole('button', { name: `${NOTICE_LINE}: Aviso prévio indenizado` }),
+    ).toBeOnTheScreen();
+  });
+
   test('takes another item from the sheet', async () => {
     await readPdf();
     await pressButton(new RegExp(`^${NOTICE_LINE}`));

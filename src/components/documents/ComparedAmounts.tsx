@@ -1,57 +1,74 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Palette } from '../../constants/palette';
 import { SPACING } from '../../constants/spacing';
 import type { DocLine } from '../../documents';
-import type { DecimalString } from '../../engine';
 import { formatDifference, formatMoney } from '../../explanation';
 import { AppText } from '../layouts/AppText';
+
+/** The average width of a character of an amount, at the default text size. */
+const CHARACTER_WIDTH = 7.1;
+/** The margins of the screen and the padding of the card. */
+const HORIZONTAL_INSET = 4 * SPACING.lg;
 
 interface ComparedAmountsProps {
   line: DocLine;
   differenceColor: keyof Palette;
 }
 
-/** The calculation's amount, the document's and their difference. They wrap when they do not fit. */
+/** The calculation's amount, the document's and their difference: three columns, or three rows. */
 export function ComparedAmounts({ line, differenceColor }: ComparedAmountsProps): ReactElement {
   const { t } = useTranslation('documentCheck');
-
-  function renderAmount(label: string, amount: DecimalString | null): ReactElement {
-    const text = amount === null ? undefined : formatMoney(amount);
-    return (
-      <View
-        accessible
-        aria-label={`${label}: ${text ?? t('comparison.absent')}`}
-        style={styles.column}
-      >
-        <AppText variant="bodySmall" color="secondaryText">
-          {label}
-        </AppText>
-        <AppText>{text ?? '—'}</AppText>
-      </View>
-    );
-  }
-
+  const { width, fontScale } = useWindowDimensions();
+  const amounts = [
+    { label: t('comparison.app'), text: line.appValue && formatMoney(line.appValue) },
+    { label: t('comparison.document'), text: line.value && formatMoney(line.value) },
+    {
+      label: t('comparison.difference'),
+      text: formatDifference(line.difference),
+      isDifference: true,
+    },
+  ];
+  const characterCount = Math.max(
+    ...amounts.map(({ label, text }) => Math.max(label.length, text?.length ?? 0)),
+  );
+  const columnWidth = (width - HORIZONTAL_INSET) / amounts.length;
+  const isStacked = characterCount * CHARACTER_WIDTH * fontScale > columnWidth;
   return (
-    <View style={styles.row}>
-      {renderAmount(t('comparison.app'), line.appValue)}
-      {renderAmount(t('comparison.document'), line.value)}
-      <View accessible style={[styles.column, styles.difference]}>
-        <AppText variant="bodySmall" color="secondaryText">
-          {t('comparison.difference')}
-        </AppText>
-        <AppText variant="titleSmall" color={differenceColor}>
-          {formatDifference(line.difference)}
-        </AppText>
-      </View>
+    <View style={!isStacked && styles.columns}>
+      {amounts.map(({ label, text, isDifference }) => (
+        <View
+          key={label}
+          accessible
+          aria-label={`${label}: ${text ?? t('comparison.absent')}`}
+          style={isStacked ? styles.row : [styles.column, isDifference && styles.lastColumn]}
+        >
+          <AppText variant="bodySmall" color="secondaryText">
+            {label}
+          </AppText>
+          <AppText
+            variant={isDifference ? 'titleSmall' : 'bodyMedium'}
+            color={isDifference ? differenceColor : 'text'}
+          >
+            {text ?? '—'}
+          </AppText>
+        </View>
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs, rowGap: SPACING.xs },
-  column: { flexGrow: 1, minWidth: '31%' },
-  difference: { alignItems: 'flex-end' },
+  columns: { flexDirection: 'row' },
+  column: { flex: 1 },
+  lastColumn: { alignItems: 'flex-end' },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
 });

@@ -7,7 +7,7 @@ import { useDocumentChecks } from '../../hooks/useDocumentChecks';
 import { useProGate } from '../../hooks/useProGate';
 import { useSaveDocumentCheck } from '../../hooks/useSaveDocumentCheck';
 import { ActionButton } from '../layouts/ActionButton';
-import { WrappingRow } from '../layouts/WrappingRow';
+import { ButtonRow } from '../layouts/ButtonRow';
 import { ReportButton } from '../report/ReportButton';
 
 interface ComparisonActionsProps {
@@ -24,7 +24,7 @@ export function ComparisonActions({ calculation, check }: ComparisonActionsProps
     ({ id, netDifference }) => id === check.id && netDifference === check.netDifference,
   );
   return (
-    <WrappingRow minChildWidth={132}>
+    <ButtonRow>
       <ActionButton
         mode="outlined"
         icon={isSaved ? 'bookmark-check' : 'bookmark-outline'}
@@ -32,6 +32,6 @@ export function ComparisonActions({ calculation, check }: ComparisonActionsProps
         onPress={() => runIfPro(() => saveCheck(check))}
       />
       <ReportButton mode="contained" calculation={calculation} comparison={check} />
-    </WrappingRow>
+    </ButtonRow>
   );
 }

@@ -5,7 +5,7 @@ import { TouchableRipple } from 'react-native-paper';
 
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/spacing';
 import { getLineLabel } from '../../documents';
-import { isValueInvalid, type EditableLine } from '../../hooks/useEditableDocument';
+import { isValueInvalid, isValueUnread, type EditableLine } from '../../hooks/useEditableDocument';
 import { useMappingLabel } from '../../hooks/useMappingLabel';
 import { useMoneyMask } from '../../hooks/useMoneyMask';
 import { FieldMessage } from '../forms/FieldMessage';
@@ -15,7 +15,7 @@ import { Tag } from '../layouts/Tag';
 
 /** Widths at the default text size. */
 const LABEL_WIDTH = 120;
-const INPUT_WIDTH = 128;
+const INPUT_WIDTH = 124;
 const WIDE_INPUT_WIDTH = 152;
 const LONG_AMOUNT = 'R$ 100.000,00';
 
@@ -38,9 +38,8 @@ export function LineRow({
   const maskText = useMoneyMask(line.valueText);
   const itemLabel = useMappingLabel()(line);
   const readLabel = getLineLabel(line.rawText);
-  const isUnreadable = line.rawText !== '' && line.valueText === '';
   const error = isValueInvalid(line) ? t('review.invalidValue') : undefined;
-  const message = isUnreadable ? t('review.unreadable') : error;
+  const message = isValueUnread(line) ? t('review.unreadable') : error;
   const inputWidth = line.valueText.length < LONG_AMOUNT.length ? INPUT_WIDTH : WIDE_INPUT_WIDTH;
   return (
     <View style={styles.row}>
@@ -54,7 +53,11 @@ export function LineRow({
           style={[styles.mapping, { flexBasis: LABEL_WIDTH * fontScale }]}
         >
           <View style={styles.labels}>
-            {readLabel !== '' && <AppText color="secondaryText">{readLabel}</AppText>}
+            {readLabel !== '' && (
+              <AppText variant="bodySmall" color="secondaryText">
+                {readLabel}
+              </AppText>
+            )}
             <Tag
               label={itemLabel}
               trailingIcon="menu-down"
@@ -84,7 +87,13 @@ export function LineRow({
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
-  columns: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  columns: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: SPACING.xs,
+  },
   mapping: {
     flexGrow: 1,
     flexShrink: 1,

@@ -51,7 +51,7 @@ export function LineTable({ editor, shouldFocusNewLine }: LineTableProps): React
                     key={line.id}
                     line={line}
                     shouldFocus={shouldFocusNewLine && line === editor.lines.at(-1)}
-                    onChangeValue={(valueText) => editor.updateLine(line.id, { valueText })}
+                    onChangeValue={(valueText) => editor.changeValue(line, valueText)}
                     onPressMapping={() => openSheet(line)}
                   />
                 ))}
@@ -64,7 +64,7 @@ export function LineTable({ editor, shouldFocusNewLine }: LineTableProps): React
         <MappingSheet
           title={getLineLabel(selectedLine.rawText) || getMappingLabel(selectedLine)}
           selectedMapping={selectedLine}
-          onSelect={(mapping) => editor.updateLine(selectedLine.id, mapping)}
+          onSelect={(mapping) => editor.changeMapping(selectedLine.id, mapping)}
           onRemove={() => removeLine(selectedLine)}
           onDismiss={() => setSelectedLine(null)}
         />

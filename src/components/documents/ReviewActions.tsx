@@ -5,7 +5,7 @@ import { Keyboard } from 'react-native';
 import { isReadingDoubtful, type LineMapping } from '../../documents';
 import { isValueInvalid, type EditableDocument } from '../../hooks/useEditableDocument';
 import { ActionButton } from '../layouts/ActionButton';
-import { WrappingRow } from '../layouts/WrappingRow';
+import { ButtonRow } from '../layouts/ButtonRow';
 import { ConfirmDialog } from '../modals/ConfirmDialog';
 import { MappingSheet } from './MappingSheet';
 
@@ -41,7 +41,7 @@ export function ReviewActions({
 
   return (
     <>
-      <WrappingRow minChildWidth={132}>
+      <ButtonRow>
         <ActionButton
           mode="outlined"
           icon="plus"
@@ -53,7 +53,7 @@ export function ReviewActions({
           isDisabled={!canSubmit}
           onPress={isReadingDoubtful(document) ? () => showModal('doubtful') : submit}
         />
-      </WrappingRow>
+      </ButtonRow>
       {openModal === 'mapping' && (
         <MappingSheet
           title={t('review.addTitle')}

@@ -28,9 +28,7 @@ export function TotalsNotice({
       : t('totals.confirmed');
     return <Notice tone="success" text={text} />;
   }
-  const retakeButton = onRetake && (
-    <ActionButton mode="outlined" label={t('review.retake')} onPress={onRetake} />
-  );
+  const retakeButton = onRetake && <ActionButton label={t('review.retake')} onPress={onRetake} />;
   const [mismatch] = mismatches;
   if (!mismatch) {
     return (

@@ -31,7 +31,7 @@ export function Notice({ tone, text, title, icon, children }: NoticeProps): Reac
           </AppText>
         )}
         <AppText color={foreground}>{text}</AppText>
-        {children}
+        {children && <View style={styles.actions}>{children}</View>}
       </View>
     </View>
   );
@@ -40,4 +40,5 @@ export function Notice({ tone, text, title, icon, children }: NoticeProps): Reac
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: SPACING.md, padding: SPACING.md, borderRadius: RADIUS.card },
   body: { flex: 1, gap: SPACING.xs },
+  actions: { gap: SPACING.sm, marginTop: SPACING.xs },
 });
