@@ -2,15 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '../../constants/spacing';
+import { bindCurrencySymbols } from '../../explanation';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { AppText } from '../layouts/AppText';
 
 const EQUALS_SIGN = ' = ';
-
-/** Keeps a line from breaking between "R$" and its number. */
-function bindCurrencySymbols(text: string): string {
-  return text.replaceAll('R$ ', 'R$\u00A0');
-}
 
 function FormulaLine({ line }: { line: string }): ReactElement {
   const resultIndex = line.lastIndexOf(EQUALS_SIGN) + EQUALS_SIGN.length;
