@@ -1,6 +1,6 @@
 import { type Box, getHeight, getWidth } from '../geometry';
 import { getSum } from '../collections';
-import type { Raster } from './raster';
+import { mapPixels, type Raster } from './raster';
 
 export interface Component extends Box {
   pixelCount: number;
@@ -8,6 +8,7 @@ export interface Component extends Box {
 
 const MIN_GLYPH_SIZE = 7;
 const MAX_GLYPH_SIZE = 90;
+const MAX_WORD_ASPECT_RATIO = 10;
 /** A sparser component is a piece of a table grid or a signature. */
 const MIN_GLYPH_FILL = 0.2;
 /** Capitals and digits are the taller part of mixed text. */
@@ -49,12 +50,22 @@ export function findComponents(mask: Raster): Component[] {
   return components;
 }
 
+/** The components of `mask` that hold a pixel of `seeds`. */
+export function floodFill(mask: Raster, seeds: Raster): Raster {
+  const unreached = mask.data.slice();
+  for (let index = 0; index < unreached.length; index++) {
+    if (seeds.data[index] && unreached[index]) extractComponent(unreached, mask.width, index);
+  }
+  return mapPixels(mask, (value, index) => value - (unreached[index] ?? 0));
+}
+
 /** Whether a component has the size and fill of a letter or a blurred word, in any orientation. */
 export function isGlyphLike(component: Component): boolean {
   const shortSide = Math.min(getWidth(component), getHeight(component));
   return (
     shortSide >= MIN_GLYPH_SIZE &&
     shortSide <= MAX_GLYPH_SIZE &&
+    Math.max(getWidth(component), getHeight(component)) <= MAX_WORD_ASPECT_RATIO * shortSide &&
     component.pixelCount >= MIN_GLYPH_FILL * getWidth(component) * getHeight(component)
   );
 }

@@ -1,6 +1,8 @@
 import { getQuantile } from '../collections';
+import { findDarkCells } from './darkCells';
 import { dilate, erode } from './morphology';
-import { createRaster, downsample, type Raster } from './raster';
+import { findSheet } from './sheet';
+import { createRaster, downsample, invert, type Raster } from './raster';
 
 /** Backgrounds and thresholds are estimated per block of 4 × 4 pixels. */
 const BLOCK_SHIFT = 2;
@@ -14,25 +16,39 @@ const NOISE_SAMPLE_STRIDE = 499;
 /** A pixel is ink above this share of the density of the strokes around it. */
 const PEAK_SHARE = 0.55;
 
-/**
- * Converts brightness to ink density: 0 for paper and 255 for black, relative to the local
- * background. A morphological closing estimates that background, so shadows and cell shading vanish.
- */
-export function getInkDensity(brightness: Raster): Raster {
+/** Writes to `density` how much darker than its local background each pixel of `blockMask` is. */
+function writeDensity(
+  density: Raster,
+  brightness: Raster,
+  blocks: Raster,
+  blockMask: Raster,
+): void {
   const { width, height, data } = brightness;
-  const blocks = downsample(brightness, BLOCK_SIZE);
   // The extra block of erosion keeps the dark side of a shading edge from becoming ink.
   const background = erode(dilate(blocks, STROKE_RADIUS), STROKE_RADIUS + 1);
-  const density = createRaster(width, height);
   for (let y = 0; y < height; y++) {
-    const blockRow = (y >> BLOCK_SHIFT) * background.width;
+    const blockRow = (y >> BLOCK_SHIFT) * blocks.width;
     for (let x = 0; x < width; x++) {
-      const paper = background.data[blockRow + (x >> BLOCK_SHIFT)] ?? 0;
-      const contrast = paper - (data[y * width + x] ?? 0);
-      if (contrast > 0)
-        density.data[y * width + x] = (255 * contrast) / Math.max(paper, MIN_BACKGROUND);
+      const block = blockRow + (x >> BLOCK_SHIFT);
+      if (!blockMask.data[block]) continue;
+      const paper = background.data[block] ?? 0;
+      const contrast = Math.max(0, paper - (data[y * width + x] ?? 0));
+      density.data[y * width + x] = (255 * contrast) / Math.max(paper, MIN_BACKGROUND);
     }
   }
+}
+
+/**
+ * Converts brightness to ink density, from 0 for paper to 255 for black. Shadows, cell shading and
+ * the desk around the sheet vanish, and light text on a dark fill becomes ink like any other.
+ */
+export function getInkDensity(brightness: Raster): Raster {
+  const blocks = downsample(brightness, BLOCK_SIZE);
+  const sheet = findSheet(blocks);
+  const density = createRaster(brightness.width, brightness.height);
+  writeDensity(density, brightness, blocks, sheet);
+  const darkCells = findDarkCells(blocks, sheet);
+  if (darkCells) writeDensity(density, invert(brightness), invert(blocks), darkCells);
   return density;
 }
 
@@ -46,22 +62,22 @@ function estimateNoise({ data }: Raster): number {
   return getQuantile(samples, 0.7);
 }
 
-/** Thresholds an ink density against its local peak, which keeps blurred lines of text apart. */
-export function getInkMask(density: Raster): Raster {
+/**
+ * Thresholds an ink density against its local peak, which keeps blurred lines of text apart. A
+ * `thresholdScale` under 1 takes in fainter ink.
+ */
+export function getInkMask(density: Raster, thresholdScale = 1): Raster {
   const { width, height, data } = density;
-  const peaks = dilate(downsample(density, BLOCK_SIZE), 2);
   const minDensity = MIN_INK_DENSITY + 2 * estimateNoise(density);
+  const peaks = dilate(downsample(density, BLOCK_SIZE), 2);
   const mask = createRaster(width, height);
   for (let y = 0; y < height; y++) {
     const blockRow = (y >> BLOCK_SHIFT) * peaks.width;
     for (let x = 0; x < width; x++) {
       const value = data[y * width + x] ?? 0;
-      if (
-        value > minDensity &&
-        value > PEAK_SHARE * (peaks.data[blockRow + (x >> BLOCK_SHIFT)] ?? 0)
-      ) {
-        mask.data[y * width + x] = 1;
-      }
+      if (value <= thresholdScale * minDensity) continue;
+      const peak = peaks.data[blockRow + (x >> BLOCK_SHIFT)] ?? 0;
+      if (value > thresholdScale * PEAK_SHARE * peak) mask.data[y * width + x] = 1;
     }
   }
   return mask;

@@ -1,4 +1,4 @@
-import { createRaster, type Raster, transpose } from './raster';
+import { invert, type Raster, transpose } from './raster';
 
 /** Each pass doubles the window, so the cost grows with the logarithm of `radius`. */
 function dilateColumns(raster: Raster, radius: number): Raster {
@@ -15,12 +15,6 @@ function dilateColumns(raster: Raster, radius: number): Raster {
   return { width, height, data: padded.subarray(0, width * height) };
 }
 
-function invert({ width, height, data }: Raster): Raster {
-  const output = createRaster(width, height);
-  for (let index = 0; index < data.length; index++) output.data[index] = 255 - (data[index] ?? 0);
-  return output;
-}
-
 /** The maximum over a square window of `radius` pixels around each pixel. */
 export function dilate(raster: Raster, radius: number): Raster {
   return transpose(dilateColumns(transpose(dilateColumns(raster, radius)), radius));
@@ -29,4 +23,14 @@ export function dilate(raster: Raster, radius: number): Raster {
 /** The minimum over a square window of `radius` pixels around each pixel. */
 export function erode(raster: Raster, radius: number): Raster {
   return invert(dilate(invert(raster), radius));
+}
+
+/** Removes dark features narrower than the window. */
+export function close(raster: Raster, radius: number): Raster {
+  return erode(dilate(raster, radius), radius);
+}
+
+/** Removes light features narrower than the window. */
+export function open(raster: Raster, radius: number): Raster {
+  return dilate(erode(raster, radius), radius);
 }

@@ -9,6 +9,22 @@ export function createRaster(width: number, height: number): Raster {
   return { width, height, data: new Uint8Array(width * height) };
 }
 
+export function mapPixels(
+  raster: Raster,
+  getValue: (value: number, index: number) => number,
+): Raster {
+  const output = createRaster(raster.width, raster.height);
+  for (let index = 0; index < output.data.length; index++)
+    output.data[index] = getValue(raster.data[index] ?? 0, index);
+  return output;
+}
+
+export function invert({ width, height, data }: Raster): Raster {
+  const output = createRaster(width, height);
+  for (let index = 0; index < data.length; index++) output.data[index] = 255 - (data[index] ?? 0);
+  return output;
+}
+
 export function transpose({ width, height, data }: Raster): Raster {
   const output = createRaster(height, width);
   for (let y = 0; y < height; y++) {

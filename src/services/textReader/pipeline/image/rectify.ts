@@ -1,18 +1,22 @@
-import { type Box, getBoundingBox, getHeight, getWidth } from '../geometry';
+import { type Box, getHeight, getWidth } from '../geometry';
+import { type Points, thinPoints } from './alignment';
 import { findComponents, isGlyphLike } from './components';
+import { type Curl, estimateCurl } from './curl';
 import { getInkMask } from './ink';
 import { createRaster, type Raster, rotateQuarterTurn, samplePixel } from './raster';
 import { isTextVertical } from './textDirection';
-import { findVanishingPoint, type Point, type VanishingPoint } from './vanishingPoint';
+import { findVanishingPoint, type VanishingPoint } from './vanishingPoint';
 
 /** The tangent of 35°. */
 const MAX_ROW_SLOPE = 0.7;
 /** How far columns may lean from perpendicular to the rows. */
 const MAX_COLUMN_SHEAR = 0.2;
-const MAX_POINT_COUNT = 30_000;
+const MAX_POINT_COUNT = 20_000;
 const MAX_OUTPUT_PIXELS = 8_000_000;
 /** In centered coordinates. */
-const MARGIN = 0.02;
+const MARGIN = 0.03;
+/** The curl is evaluated once per this many pixels of a row. */
+const CURL_STRIDE = 16;
 
 interface Perspective {
   rows: VanishingPoint;
@@ -21,51 +25,47 @@ interface Perspective {
 
 const getUnitLength = (raster: Raster): number => Math.max(raster.width, raster.height) / 2;
 
-/** An even sample of the ink pixels, in centered coordinates. */
-function sampleInkPoints(mask: Raster): Point[] {
+function sampleInkPoints(mask: Raster): Points {
   const { width, height, data } = mask;
-  const indexes: number[] = [];
-  for (let index = data.indexOf(1); index >= 0; index = data.indexOf(1, index + 1)) {
-    indexes.push(index);
-  }
-  const stride = Math.ceil(indexes.length / MAX_POINT_COUNT);
   const unitLength = getUnitLength(mask);
-  return indexes
-    .filter((_, position) => position % stride === 0)
-    .map((index) => ({
-      x: ((index % width) - width / 2) / unitLength,
-      y: (Math.floor(index / width) - height / 2) / unitLength,
-    }));
+  const xs: number[] = [];
+  const ys: number[] = [];
+  for (let index = data.indexOf(1); index >= 0; index = data.indexOf(1, index + 1)) {
+    xs.push(((index % width) - width / 2) / unitLength);
+    ys.push((Math.floor(index / width) - height / 2) / unitLength);
+  }
+  return thinPoints({ xs: new Float32Array(xs), ys: new Float32Array(ys) }, MAX_POINT_COUNT);
 }
 
-function estimatePerspective(points: Point[]): Perspective {
-  const rows = findVanishingPoint(points, 0, MAX_ROW_SLOPE);
-  const transposedPoints = points.map(({ x, y }) => ({ x: y, y: x }));
-  return { rows, columns: findVanishingPoint(transposedPoints, -rows.slope, MAX_COLUMN_SHEAR) };
+function estimatePerspective({ xs, ys }: Points): Perspective {
+  const rows = findVanishingPoint({ xs, ys }, 0, MAX_ROW_SLOPE);
+  return { rows, columns: findVanishingPoint({ xs: ys, ys: xs }, -rows.slope, MAX_COLUMN_SHEAR) };
 }
 
-/** The inverse of the mapping in `warp`. */
-function projectToPage({ rows, columns }: Perspective, { x, y }: Point): Point {
-  const u = x - columns.slope * y;
-  const v = y - rows.slope * x;
-  const depth = 1 - rows.slope * columns.slope + rows.convergence * u + columns.convergence * v;
-  return { x: u / depth, y: v / depth };
+/** The inverse of the perspective mapping in `warp`. */
+function projectToPage({ rows, columns }: Perspective, { xs, ys }: Points): Points {
+  const page = { xs: xs.slice(), ys: ys.slice() };
+  xs.forEach((x, index) => {
+    const y = ys[index] ?? 0;
+    const u = x - columns.slope * y;
+    const v = y - rows.slope * x;
+    const depth = 1 - rows.slope * columns.slope + rows.convergence * u + columns.convergence * v;
+    page.xs[index] = u / depth;
+    page.ys[index] = v / depth;
+  });
+  return page;
 }
 
-function getPageBounds(perspective: Perspective, points: Point[]): Box {
-  return getBoundingBox(
-    points
-      .map((point) => projectToPage(perspective, point))
-      .map(({ x, y }) => ({
-        left: x - MARGIN,
-        top: y - MARGIN,
-        right: x + MARGIN,
-        bottom: y + MARGIN,
-      })),
-  );
+function getBounds({ xs, ys }: Points): Box {
+  return {
+    left: Math.min(...xs) - MARGIN,
+    top: Math.min(...ys) - MARGIN,
+    right: Math.max(...xs) + MARGIN,
+    bottom: Math.max(...ys) + MARGIN,
+  };
 }
 
-function warp(source: Raster, { rows, columns }: Perspective, bounds: Box): Raster {
+function warp(source: Raster, { rows, columns }: Perspective, curl: Curl, bounds: Box): Raster {
   const unitLength = getUnitLength(source);
   const scale = Math.min(
     unitLength * Math.hypot(1, rows.slope),
@@ -76,9 +76,11 @@ function warp(source: Raster, { rows, columns }: Perspective, bounds: Box): Rast
     Math.ceil(getHeight(bounds) * scale),
   );
   for (let row = 0; row < output.height; row++) {
-    const v = bounds.top + row / scale;
+    const straightV = bounds.top + row / scale;
+    let v = straightV;
     for (let column = 0; column < output.width; column++) {
       const u = bounds.left + column / scale;
+      if (column % CURL_STRIDE === 0) v = straightV + curl(u, straightV);
       const zoom = unitLength / (1 - rows.convergence * u - columns.convergence * v);
       output.data[row * output.width + column] = samplePixel(
         source,
@@ -91,7 +93,7 @@ function warp(source: Raster, { rows, columns }: Perspective, bounds: Box): Rast
 }
 
 /**
- * Undoes a quarter turn, skew and perspective in an ink density, and crops it to its ink. The text
+ * Undoes a quarter turn, skew, perspective and curl in an ink density, and crops it to its ink. The text
  * ends up horizontal, but may be upside down.
  */
 export function rectify(density: Raster): Raster {
@@ -101,9 +103,11 @@ export function rectify(density: Raster): Raster {
   const isVertical = isTextVertical(glyphs);
   const points = sampleInkPoints(isVertical ? rotateQuarterTurn(mask) : mask);
   const perspective = estimatePerspective(points);
+  const pagePoints = projectToPage(perspective, points);
   return warp(
     isVertical ? rotateQuarterTurn(density) : density,
     perspective,
-    getPageBounds(perspective, points),
+    estimateCurl(pagePoints),
+    getBounds(pagePoints),
   );
 }

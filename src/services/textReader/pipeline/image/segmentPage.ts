@@ -23,6 +23,8 @@ const MIN_TEXT_WIDTH = 0.45;
 /** Wider than a space in a monospaced font. */
 const MAX_WORD_GAP = 1.5;
 const RULE_MARGIN_PIXELS = 2;
+/** A light gray rule passes only a threshold at which blurred text would run together. */
+const FAINT_THRESHOLD_SCALE = 0.55;
 
 /** Splits a component at its emptiest row when a descender has joined two lines of text. */
 function splitJoinedLines(mask: Raster, component: Component, textHeight: number): Box[] {
@@ -66,10 +68,17 @@ function findTextBoxes(mask: Raster, rules: Rules, textHeight: number): Box[] {
 export function segmentPage(rectified: Raster): SegmentedPage {
   const mask = getInkMask(rectified);
   const textHeight = estimateTextHeight(findComponents(mask));
-  const rules = findRules(mask, textHeight);
-  const ruleRuns = [...rules.horizontal, ...rules.vertical];
+  const faintRules = findRules(getInkMask(rectified, FAINT_THRESHOLD_SCALE), textHeight);
+  const darkRules = findRules(mask, textHeight);
+  const rules = {
+    horizontal: [...darkRules.horizontal, ...faintRules.horizontal],
+    vertical: [...darkRules.vertical, ...faintRules.vertical],
+  };
+
   const density = { ...rectified, data: rectified.data.slice() };
-  fillBoxes(mask, ruleRuns, RULE_MARGIN_PIXELS, 0);
-  fillBoxes(density, ruleRuns, RULE_MARGIN_PIXELS, 0);
+  for (const raster of [mask, density]) {
+    fillBoxes(raster, [...darkRules.horizontal, ...darkRules.vertical], RULE_MARGIN_PIXELS, 0);
+    fillBoxes(raster, [...faintRules.horizontal, ...faintRules.vertical], 0, 0);
+  }
   return { density, textHeight, rules, textBoxes: findTextBoxes(mask, rules, textHeight) };
 }

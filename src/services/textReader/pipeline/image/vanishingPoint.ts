@@ -1,11 +1,8 @@
-export interface Point {
-  x: number;
-  y: number;
-}
+import { createAlignmentScorer, type Points, thinPoints } from './alignment';
 
 /**
  * The family of lines `y = offset + (slope + convergence * offset) * x`, which is how parallel lines
- * appear in perspective. Coordinates are centered, with the image's long side from -1 to 1.
+ * appear in perspective.
  */
 export interface VanishingPoint {
   slope: number;
@@ -21,38 +18,33 @@ interface Search {
 }
 
 const MAX_CONVERGENCE = 0.3;
-const MAX_OFFSET = 2.5;
+
 const COARSE_STEP = 0.01;
-const COARSE_POINT_COUNT = 5000;
+const COARSE_POINT_COUNT = 4000;
 const REFINEMENT_STEPS = [0.004, 0.0015];
 
-/** High when the points fall on few lines of the family: the energy of their histogram's edges. */
-function getAlignmentScore(points: Point[], candidate: VanishingPoint, bins: Int32Array): number {
-  const { slope, convergence } = candidate;
-  const binsPerUnit = bins.length / (2 * MAX_OFFSET);
-  bins.fill(0);
-  for (const { x, y } of points) {
-    const offset = (y - slope * x) / (1 + convergence * x);
-    const index = ((offset + MAX_OFFSET) * binsPerUnit) | 0;
-    bins[index] = (bins[index] ?? 0) + 1;
-  }
-  let score = 0;
-  for (let index = 1; index < bins.length; index++) {
-    score += ((bins[index] ?? 0) - (bins[index - 1] ?? 0)) ** 2;
-  }
-  return score;
-}
-
-function searchGrid(points: Point[], search: Search): VanishingPoint {
+function searchGrid({ xs, ys }: Points, search: Search): VanishingPoint {
   const { center, slopeRange, convergenceRange, step } = search;
-  const bins = new Int32Array(Math.round((2 * MAX_OFFSET) / step));
+  const scoreOffsets = createAlignmentScorer(step);
+  const offsets = new Float32Array(xs.length);
+  const meanX = xs.reduce((sum, x) => sum + x, 0) / xs.length;
+  function getScore({ slope, convergence }: VanishingPoint): number {
+    // Keeps the scale at the middle of the ink, or a candidate would score by shrinking it.
+    const scale = 1 + convergence * meanX;
+    for (let index = 0; index < xs.length; index++) {
+      const x = xs[index] ?? 0;
+      offsets[index] = (scale * ((ys[index] ?? 0) - slope * x)) / (1 + convergence * x);
+    }
+    return scoreOffsets(offsets);
+  }
+
   let best = center;
-  let bestScore = getAlignmentScore(points, center, bins);
+  let bestScore = getScore(center);
   for (let slope = -slopeRange; slope <= slopeRange; slope += step) {
     // Convergence moves a point by `x * y` times its change, so it needs half the resolution.
     for (let change = -convergenceRange; change <= convergenceRange; change += 2 * step) {
       const candidate = { slope: center.slope + slope, convergence: center.convergence + change };
-      const score = getAlignmentScore(points, candidate, bins);
+      const score = getScore(candidate);
       if (score > bestScore) {
         best = candidate;
         bestScore = score;
@@ -64,23 +56,19 @@ function searchGrid(points: Point[], search: Search): VanishingPoint {
 
 /** Finds the family of lines that `points` lie on, within `slopeRange` of `expectedSlope`. */
 export function findVanishingPoint(
-  points: Point[],
+  points: Points,
   expectedSlope: number,
   slopeRange: number,
 ): VanishingPoint {
-  const stride = Math.ceil(points.length / COARSE_POINT_COUNT);
-  const coarse = searchGrid(
-    points.filter((_, index) => index % stride === 0),
-    {
-      center: { slope: expectedSlope, convergence: 0 },
-      slopeRange,
-      convergenceRange: MAX_CONVERGENCE,
-      step: COARSE_STEP,
-    },
-  );
+  const coarse = searchGrid(thinPoints(points, COARSE_POINT_COUNT), {
+    center: { slope: expectedSlope, convergence: 0 },
+    slopeRange,
+    convergenceRange: MAX_CONVERGENCE,
+    step: COARSE_STEP,
+  });
   return REFINEMENT_STEPS.reduce(
     (center, step) =>
-      searchGrid(points, { center, slopeRange: 5 * step, convergenceRange: 12 * step, step }),
+      searchGrid(points, { center, slopeRange: 4 * step, convergenceRange: 10 * step, step }),
     coarse,
   );
 }

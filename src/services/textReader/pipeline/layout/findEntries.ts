@@ -2,8 +2,9 @@ import type { DocumentSection } from '../../../../documents';
 import { parseAmount } from '../amounts';
 import { type Box, getCenterY, isOnSameLine } from '../geometry';
 import { groupIntoRuns } from '../groupIntoRuns';
-import type { Fragment, Page } from '../page';
+import type { Fragment, Page, Rules } from '../page';
 import { isUnreadableAmount } from '../valueColumns';
+import { containsCenter, findClosedCell, findNextCell } from './cells';
 import { findOwner } from './findOwner';
 import { findSection, type Header, isHeaderText, isInReferenceColumn, toHeader } from './headers';
 import { buildLabels, type Label } from './labels';
@@ -38,25 +39,41 @@ const QUANTITY = /^(?:R[$S]|[\d.,:/ ]+(?:%|d|dias?|h|hs|horas?|avos)?|[^\p{L}\d]
 
 const isAmount = ({ text }: Fragment): boolean => parseAmount(text) !== undefined;
 
+const hasWord = ({ text }: Fragment): boolean => /\p{L}{3}/u.test(text);
+
 function isFirstAmountBeside(amount: Box, fragment: Box, fragments: Fragment[]): boolean {
   const isBetween = (other: Box): boolean => fragment.left < other.left && other.left < amount.left;
   return (
     amount.left > fragment.left &&
     isOnSameLine(amount, fragment) &&
-    !fragments.some(
-      (other) => isBetween(other) && isOnSameLine(other, fragment) && /\p{L}{3}/u.test(other.text),
-    )
+    !fragments.some((other) => isBetween(other) && isOnSameLine(other, fragment) && hasWord(other))
   );
 }
 
-/** "Descontos 245,68" in a summary is a label, though its word also heads a column. */
-function findHeaderFragments(fragments: Fragment[]): Fragment[] {
-  const amounts = fragments.filter(isAmount);
-  return fragments.filter(
-    (fragment) =>
-      isHeaderText(fragment.text) &&
-      !amounts.some((amount) => isFirstAmountBeside(amount, fragment, fragments)),
+/** Whether `fragment` is in a cell whose neighbor is for its value, and so holds only a label. */
+function isInLabelCell(fragment: Fragment, { fragments, rules }: Page): boolean {
+  const nextCell = findNextCell(rules, fragment);
+  return (
+    nextCell !== undefined &&
+    !fragments.some((other) => containsCenter(nextCell, other) && hasWord(other))
   );
+}
+
+/** A header's word is a label when an amount follows it, or when it is one line of a longer text. */
+function findHeaderFragments(fragments: Fragment[], rules: Rules): Fragment[] {
+  const amounts = fragments.filter(isAmount);
+  const texts = fragments.filter((fragment) => hasWord(fragment) && !isHeaderText(fragment.text));
+  return fragments.filter((fragment) => {
+    if (!isHeaderText(fragment.text)) return false;
+    const cell = findClosedCell(rules, fragment);
+    const cellTexts = texts.filter((text) => cell && containsCenter(cell, text));
+    const isWrapped =
+      cellTexts.some((text) => !isOnSameLine(text, fragment)) &&
+      isInLabelCell(fragment, { fragments, rules });
+    return (
+      !isWrapped && !amounts.some((amount) => isFirstAmountBeside(amount, fragment, fragments))
+    );
+  });
 }
 
 function sortInReadingOrder(labels: Label[]): Label[] {
@@ -88,8 +105,10 @@ export function findEntries(
   page: Page,
   inheritedHeaders: Header[],
 ): { entries: Entry[]; headers: Header[] } {
-  const fragments = page.fragments.flatMap(splitFragment);
-  const headerFragments = findHeaderFragments(fragments);
+  const fragments = page.fragments.flatMap((fragment) =>
+    isInLabelCell(fragment, page) ? [fragment] : splitFragment(fragment),
+  );
+  const headerFragments = findHeaderFragments(fragments, page.rules);
   const headers = [...inheritedHeaders, ...headerFragments.map(toHeader)];
   const content = fragments.filter((fragment) => !headerFragments.includes(fragment));
   const amounts = content

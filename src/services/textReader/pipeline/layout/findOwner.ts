@@ -1,45 +1,33 @@
 import { findMinimum } from '../collections';
-import { type Box, getCenterX, getCenterY, getOverlapX, getOverlapY, getWidth } from '../geometry';
-import { getCell, hasHorizontalRuleBetween, type Rules } from '../page';
-import { isInSmallCell, isTotalLabel, type Label } from './labels';
+import { type Box, getCenterY, getOverlapX, getOverlapY } from '../geometry';
+import type { Rules } from '../page';
+import { containsCenter, findClosedCell, findRowCell } from './cells';
+import { isTotalLabel, type Label } from './labels';
 
 // Lengths are multiples of the label's line height.
 const MAX_CAPTION_GAP = 2.2;
 const MAX_BASELINE_GAP = 0.8;
+const MIN_LINE_OVERLAP = 0.3;
 
-function isInSameCell(label: Label, amount: Box, rules: Rules): boolean {
-  const cell = getCell(rules, amount);
-  return (
-    Number.isFinite(getWidth(cell)) &&
-    isInSmallCell(rules, amount, label.lineHeight) &&
-    cell.left < getCenterX(label) &&
-    getCenterX(label) < cell.right &&
-    !hasHorizontalRuleBetween(rules, label, amount)
-  );
-}
-
-function isAbove(label: Label, amount: Box, rules: Rules): boolean {
-  if (label.bottom > getCenterY(amount)) return false;
-  const gap = amount.top - label.bottom;
-  return (
-    isInSameCell(label, amount, rules) ||
-    (getOverlapX(label, amount) > 0 && gap < MAX_CAPTION_GAP * label.lineHeight)
-  );
-}
+const isOnLine = (label: Label, amount: Box): boolean =>
+  getOverlapY(label, amount) > MIN_LINE_OVERLAP * label.lineHeight;
 
 /** The nearest label to the left: on the amount's line, or else within the same ruled row. */
 function findLabelBeside(labels: Label[], amount: Box, rules: Rules): Label | undefined {
-  const cell = getCell(rules, amount);
+  const row = findRowCell(rules, amount);
   const toLeft = labels.filter((label) => label.left < amount.left);
-  const onLine = toLeft.filter((label) => getOverlapY(label, amount) > 0.3 * label.lineHeight);
-  const inRow = toLeft.filter((label) =>
-    isInSmallCell(rules, amount, label.lineHeight)
-      ? cell.top < getCenterY(label) && getCenterY(label) < cell.bottom
-      : -getOverlapY(label, amount) < MAX_BASELINE_GAP * label.lineHeight,
+  const nearestOnLine = findMinimum(
+    toLeft.filter((label) => isOnLine(label, amount)),
+    (label) => -label.left,
   );
-  const nearestOnLine = findMinimum(onLine, (label) => -label.left);
   // A label of another line counts only when it stands in a column nearer to the amount.
-  const nearer = inRow.filter((label) => !nearestOnLine || label.left >= nearestOnLine.right);
+  const nearer = toLeft
+    .filter((label) => !nearestOnLine || label.left >= nearestOnLine.right)
+    .filter((label) =>
+      row
+        ? row.top < getCenterY(label) && getCenterY(label) < row.bottom
+        : !nearestOnLine && -getOverlapY(label, amount) < MAX_BASELINE_GAP * label.lineHeight,
+    );
   const nearestColumn = findMinimum(nearer, (label) => -label.left);
   if (!nearestColumn) return nearestOnLine;
   return findMinimum(
@@ -48,17 +36,22 @@ function findLabelBeside(labels: Label[], amount: Box, rules: Rules): Label | un
   );
 }
 
-/** The label that `amount` belongs to: a caption above it in its cell, or the label of its row. */
+/** The label that `amount` belongs to: the label of its row, or a caption above it. */
 export function findOwner(labels: Label[], amount: Box, rules: Rules): Label | undefined {
-  const beside = findLabelBeside(labels, amount, rules);
+  const cell = findClosedCell(rules, amount);
+  const isInCell = (label: Label): boolean => cell !== undefined && containsCenter(cell, label);
+  const isCaption = (label: Label): boolean =>
+    getOverlapX(label, amount) > 0 &&
+    amount.top - label.bottom < MAX_CAPTION_GAP * label.lineHeight;
   const above = findMinimum(
-    labels.filter((label) => isAbove(label, amount, rules)),
+    labels.filter(
+      (label) => label.bottom < getCenterY(amount) && (isInCell(label) || isCaption(label)),
+    ),
     (label) => -label.bottom,
   );
+  const beside = findLabelBeside(labels, amount, rules);
   if (!above || !beside) return beside ?? above;
-  const isBesideOnLine = getOverlapY(beside, amount) > 0;
-  if (isBesideOnLine && (isTotalLabel(beside.text) || isInSameCell(beside, amount, rules))) {
-    return beside;
-  }
-  return isInSameCell(above, amount, rules) || getOverlapX(above, beside) < 0 ? above : beside;
+  if (isOnLine(beside, amount) && isInCell(beside)) return beside;
+  const isTotalCaption = isTotalLabel(above.text) && getOverlapX(above, beside) < 0;
+  return isInCell(above) || (isTotalCaption && !isTotalLabel(beside.text)) ? above : beside;
 }

@@ -12,11 +12,11 @@ import {
 import { groupIntoRuns } from '../groupIntoRuns';
 import {
   type Fragment,
-  getCell,
   hasHorizontalRuleBetween,
   hasVerticalRuleBetween,
   type Rules,
 } from '../page';
+import { containsCenter, findClosedCell, findNextCell } from './cells';
 
 /** The text of one item or field, which may wrap over several lines. */
 export interface Label extends Fragment {
@@ -27,41 +27,28 @@ export interface Label extends Fragment {
 const MAX_WORD_GAP = 2.6;
 const MAX_CODE_GAP = 14;
 const MAX_LINE_GAP = 1.1;
-/** A taller ruled area is a column of several items, not the cell of one. */
-const MAX_CELL_HEIGHT = 7.5;
+const MAX_GAP_IN_CELL = 2;
 
 const CODE = /^\d{1,5}(?:[.,]\d{1,2})?(?: ?[-–])?$/;
 /** A number that is followed by a unit, or is the "13" of "13 salário", is not a code. */
 const LEADING_CODE =
-  /^(?!13\b ?\D|\d+[.,]?\d* ?(?:dias?|horas?(?! ex)|avos|hs?|a|de)\b)\d{2,5}(?:[.,]\d{1,2})?[ .–-]+(?:\p{L}|13|1\/3)/iu;
-const TOTAL = /^(?:total|totais|soma|(?:valor )?(?:rescisorio )?liquido(?! de \S*faltas))\b/;
+  /^(?!13\b ?\D|\d+[.,]?\d* ?(?:dias?|horas?(?! ex)|avos|hs?|a|de)\b)\d{2,5}(?:[., ]\d{1,2})?[ .–-]+(?:\p{L}|13|1\/3|$)/iu;
+const TOTAL =
+  /^(?:total|totais|soma|(?:valor )?(?:rescisorio )?liquido(?! de \S*faltas)|(?:valor|saldo) a (?:receber|pagar))\b/;
 
-export const isTotalLabel = (text: string): boolean => TOTAL.test(normalizeLabel(text));
+export const isTotalLabel = (text: string): boolean =>
+  !text.startsWith('(') && TOTAL.test(normalizeLabel(text));
 const startsItem = (text: string): boolean => LEADING_CODE.test(text) || isTotalLabel(text);
-
-/** Whether `box` lies in a ruled cell small enough to hold only one item. */
-export function isInSmallCell(rules: Rules, box: Box, lineHeight: number): boolean {
-  return getHeight(getCell(rules, box)) < MAX_CELL_HEIGHT * lineHeight;
-}
 
 /** Joins a code with the label in the next column, and the parts of a widely spaced label. */
 function joinAlongLines(fragments: Fragment[], rules: Rules): Fragment[] {
   return groupIntoRuns(fragments, (run, fragment) => {
     const gap = (fragment.left - run.right) / getHeight(fragment);
-    if (startsItem(fragment.text) || CODE.test(fragment.text)) return false;
-    if (run.items.length === 1 && CODE.test(run.items[0]?.text ?? '')) return gap < MAX_CODE_GAP;
+    const followsCode = run.items.length === 1 && CODE.test(run.items[0]?.text ?? '');
+    if (CODE.test(fragment.text) || isTotalLabel(fragment.text)) return false;
+    if (followsCode && !LEADING_CODE.test(fragment.text)) return gap < MAX_CODE_GAP;
     return gap < MAX_WORD_GAP && !hasVerticalRuleBetween(rules, run, fragment);
   }).map(({ items, ...box }) => ({ ...box, text: items.map(({ text }) => text).join(' ') }));
-}
-
-/** Whether an amount follows `box` on its own lines, before any other text does. */
-function hasOwnAmount(box: Box, amounts: Box[], lines: Fragment[]): boolean {
-  const words = lines.filter(({ text }) => startsItem(text));
-  const next = findMinimum(
-    [...amounts, ...words].filter((other) => other.left >= box.right && isOnSameLine(box, other)),
-    (other) => other.left,
-  );
-  return next !== undefined && amounts.includes(next);
 }
 
 /** Joins text fragments into labels. `amounts` tell a wrapped line from the next row. */
@@ -69,26 +56,50 @@ export function buildLabels(fragments: Fragment[], amounts: Box[], rules: Rules)
   const lines = joinAlongLines(fragments, rules).sort(
     (first, second) => getCenterY(first) - getCenterY(second),
   );
+  const itemStarts = lines.filter(({ text }) => startsItem(text));
 
-  function continuesLabel(label: Label, line: Fragment): boolean {
+  /** The amount that follows `box` on its own lines, before another item begins. */
+  function findOwnAmount(box: Box): Box | undefined {
+    const next = findMinimum(
+      [...amounts, ...itemStarts].filter(
+        (other) => other.left >= box.right && isOnSameLine(box, other),
+      ),
+      (other) => other.left,
+    );
+    return next && amounts.includes(next) ? next : undefined;
+  }
+
+  /** A closed cell holds one label, unless several amounts stand in it or in the cell beside it. */
+  function sharesCell(label: Label, line: Fragment): boolean {
+    const cell = findClosedCell(rules, line);
+    if (!cell || !containsCenter(cell, label)) return false;
+    const area = getBoundingBox([cell, findNextCell(rules, line) ?? cell]);
+    const amountCount = amounts.filter((amount) => containsCenter(area, amount)).length;
+    const lineAmount = findOwnAmount(line);
+    const labelAmount = findOwnAmount(label);
+    return amountCount <= 1 && (!lineAmount || !labelAmount || lineAmount === labelAmount);
+  }
+
+  function isWrappedLine(label: Label, line: Fragment): boolean {
     const isAdjacent =
       getOverlapX(label, line) > 0 &&
       -getOverlapY(label, line) < MAX_LINE_GAP * label.lineHeight &&
       !hasHorizontalRuleBetween(rules, label, line);
-    if (!isAdjacent) return false;
-    const hasAmount = hasOwnAmount(line, amounts, lines);
-    if (hasAmount && hasOwnAmount(label, amounts, lines)) return false;
-    if (isInSmallCell(rules, line, label.lineHeight) && startsItem(label.text)) return true;
-    // A row with its own amount continues a label only when that label opened an item.
-    return (
-      !startsItem(line.text) &&
-      (!hasAmount || startsItem(label.text) || /^[^\p{Lu}\d]/u.test(line.text))
-    );
+    if (!isAdjacent || startsItem(line.text)) return false;
+    const lineAmount = findOwnAmount(line);
+    const labelAmount = findOwnAmount(label);
+    if (!lineAmount || lineAmount === labelAmount) return true;
+    // A line with an amount continues only a label that is still waiting for one.
+    return !labelAmount && (startsItem(label.text) || /^[^\p{Lu}\d]/u.test(line.text));
   }
 
   const labels: Label[] = [];
   for (const line of lines) {
-    const label = labels.findLast((candidate) => continuesLabel(candidate, line));
+    const label = labels.findLast(
+      (candidate) =>
+        -getOverlapY(candidate, line) < MAX_GAP_IN_CELL * candidate.lineHeight &&
+        (sharesCell(candidate, line) || isWrappedLine(candidate, line)),
+    );
     if (label) {
       Object.assign(label, getBoundingBox([label, line]), { text: `${label.text} ${line.text}` });
     } else {
