@@ -1,7 +1,7 @@
 export interface Random {
   getNumber(minimum: number, maximum: number): number;
   getBoolean(probability?: number): boolean;
-  pickOne<Item>(items: readonly [Item, ...Item[]]): Item;
+  pickOne<Items extends readonly [unknown, ...unknown[]]>(items: Items): Items[number];
 }
 
 /** The Mulberry32 generator: the same `seed` always gives the same sequence. */

@@ -115,7 +115,7 @@ export function findEntries(
     .filter((fragment) => isAmount(fragment) || isUnreadableAmount(fragment, content))
     .sort((first, second) => first.left - second.left);
   const labels = buildLabels(
-    content.filter((fragment) => !amounts.includes(fragment)),
+    content.filter((fragment) => !amounts.includes(fragment) && !MARKER.test(fragment.text)),
     amounts,
     page.rules,
   );

@@ -1,34 +1,45 @@
 import { type Box, getHeight, getWidth } from '../geometry';
-import { type Raster, samplePixel } from '../image/raster';
+import { createRaster, mapPixels, type Raster, samplePixel } from '../image/raster';
 
+/** How a box of text is drawn for the model. Different styles make different mistakes. */
 export interface LineStyle {
+  /** In box heights, like `marginBelow`. The margins take in accents and commas. */
+  marginAbove: number;
+  marginBelow: number;
   /** Widens the text, which helps to tell narrow or blurred digits apart. */
   stretch: number;
-  /** Ink below this share of the darkest stroke becomes white; a higher value thins the strokes. */
-  cutoff: number;
+  /** Ink below this share of the darkest stroke becomes white. */
+  whitePoint: number;
+  /** Ink above this share of the darkest stroke becomes black. */
+  blackPoint: number;
 }
 
 /** The input height of the model, in pixels. */
 const LINE_HEIGHT = 48;
-// Multiples of the box height. The bleed takes in accents and punctuation outside the box. The model
-// was trained on tight crops and reads a wider margin as punctuation.
-const BLEED_X = 0.15;
-const BLEED_Y = 0.2;
+/** In box heights. The model reads a wider margin as punctuation. */
+const SIDE_MARGIN = 0.12;
+/** In box heights. Ink further above or below belongs to another line, and is left out. */
+const MAX_BLEED = 0.25;
 
 /** Cuts `box` out of an ink density as black text on white, at full contrast. */
 export function cropLine(density: Raster, box: Box, style: LineStyle): Raster {
+  const { marginAbove, marginBelow, stretch, whitePoint, blackPoint } = style;
   const boxHeight = getHeight(box);
-  const scaleY = LINE_HEIGHT / ((1 + 2 * BLEED_Y) * boxHeight);
-  const scaleX = scaleY * style.stretch;
-  const left = box.left - BLEED_X * boxHeight;
-  const top = box.top - BLEED_Y * boxHeight;
-  const width = Math.round((getWidth(box) + 2 * BLEED_X * boxHeight) * scaleX);
-  const ink = new Uint8Array(width * LINE_HEIGHT).map((_, index) =>
-    samplePixel(density, left + (index % width) / scaleX, top + Math.floor(index / width) / scaleY),
-  );
-  const peak = ink.reduce((maximum, value) => Math.max(maximum, value), 1);
-  const data = ink.map((value) => 255 * Math.min(1, (1 - value / peak) / (1 - style.cutoff)));
-  return { width, height: LINE_HEIGHT, data };
+  const scaleY = LINE_HEIGHT / ((1 + marginAbove + marginBelow) * boxHeight);
+  const scaleX = scaleY * stretch;
+  const left = box.left - SIDE_MARGIN * boxHeight;
+  const top = box.top - marginAbove * boxHeight;
+  const width = Math.ceil((getWidth(box) + 2 * SIDE_MARGIN * boxHeight) * scaleX);
+  const ink = mapPixels(createRaster(width, LINE_HEIGHT), (_, index) => {
+    const y = top + Math.floor(index / width) / scaleY;
+    const isNearBox = y > box.top - MAX_BLEED * boxHeight && y < box.bottom + MAX_BLEED * boxHeight;
+    return isNearBox ? samplePixel(density, left + (index % width) / scaleX, y) : 0;
+  });
+  const peak = ink.data.reduce((maximum, value) => Math.max(maximum, value), 1);
+  return mapPixels(ink, (value) => {
+    const darkness = (value / peak - whitePoint) / (blackPoint - whitePoint);
+    return 255 * (1 - Math.max(0, Math.min(1, darkness)));
+  });
 }
 
 /** Encodes a raster as binary PGM, which Tesseract reads with no decompression. */

@@ -1,49 +1,48 @@
-import { normalizeRecognizedAmount } from '../amounts';
+import { normalizeRecognizedAmount, restoreSeparators } from '../amounts';
 import { findMinimum, getSum } from '../collections';
-import type { Box } from '../geometry';
-import type { Raster } from '../image/raster';
-import { cropLine, type LineStyle } from './lineImage';
-import type { Reading, RecognizeLine } from './recognizer';
+import type { LineStyle } from './lineImage';
+import type { Reading } from './recognizer';
+
+/** Recognizes the same box again, drawn in `style`. */
+export type Reread = (style: LineStyle, allowedCharacters?: string) => Promise<Reading>;
 
 const AMOUNT_CHARACTERS = '0123456789.,R$-CD ';
 const REREAD_STYLES: LineStyle[] = [
-  { stretch: 1.3, cutoff: 0.25 },
-  { stretch: 1.15, cutoff: 0.4 },
-  { stretch: 1.5, cutoff: 0.1 },
+  { marginAbove: 0.3, marginBelow: 0.35, stretch: 1, whitePoint: 0.15, blackPoint: 0.7 },
+  { marginAbove: 0.35, marginBelow: 0.5, stretch: 1.3, whitePoint: 0.03, blackPoint: 0.85 },
+  { marginAbove: 0.1, marginBelow: 0.4, stretch: 1.15, whitePoint: 0.1, blackPoint: 1.1 },
 ];
-const REQUIRED_VOTE_COUNT = 2;
+const TRUSTED_CONFIDENCE = 92;
+/** A vote weighs its confidence, plus this much when the reading had its decimal separator. */
+const SEPARATOR_WEIGHT = 100;
+/** More than one reading can reach, so two must agree. */
+const DECISIVE_WEIGHT = 340;
 
-/** The amount that most readings agree on, with confidence as the tiebreaker. */
-function electAmount(readings: Reading[]): { text: string; voteCount: number } | undefined {
+function electAmount(readings: Reading[]): { text: string; weight: number } | undefined {
   const votes = readings.flatMap(({ text, confidence }) => {
-    const amount = normalizeRecognizedAmount(text);
-    return amount ? [{ text: amount, confidence }] : [];
+    const exact = normalizeRecognizedAmount(text);
+    const amount = exact ?? restoreSeparators(text);
+    return amount ? [{ text: amount, weight: confidence + (exact ? SEPARATOR_WEIGHT : 0) }] : [];
   });
-  const candidates = votes.map(({ text }) => {
-    const supporters = votes.filter((vote) => vote.text === text);
-    return {
-      text,
-      voteCount: supporters.length,
-      weight: getSum(supporters.map((vote) => 100 + vote.confidence)),
-    };
-  });
+  const candidates = votes.map(({ text }) => ({
+    text,
+    weight: getSum(votes.filter((vote) => vote.text === text).map(({ weight }) => weight)),
+  }));
   return findMinimum(candidates, ({ weight }) => -weight);
 }
 
 /**
- * Reads the amount in `box` again, in other styles, until two readings agree. Only the pixels decide:
- * the document's totals play no part, so they remain an independent check.
+ * Settles a doubtful amount by reading it again in other styles and taking a vote. Only the pixels
+ * decide: the document's totals play no part, so they remain an independent check.
  */
-export async function readAmount(
-  density: Raster,
-  box: Box,
-  firstReading: Reading,
-  recognizeLine: RecognizeLine,
-): Promise<string | undefined> {
-  const readings = [firstReading];
+export async function readAmount(first: Reading, reread: Reread): Promise<string | undefined> {
+  const firstAmount = normalizeRecognizedAmount(first.text);
+  if (firstAmount && first.confidence >= TRUSTED_CONFIDENCE) return firstAmount;
+  const readings = [first];
   for (const style of REREAD_STYLES) {
-    readings.push(await recognizeLine(cropLine(density, box, style), AMOUNT_CHARACTERS));
-    if (electAmount(readings)?.voteCount === REQUIRED_VOTE_COUNT) break;
+    readings.push(await reread(style, AMOUNT_CHARACTERS));
+    if ((electAmount(readings)?.weight ?? 0) >= DECISIVE_WEIGHT) break;
   }
-  return electAmount(readings)?.text;
+  const winner = electAmount(readings);
+  return winner && winner.weight > SEPARATOR_WEIGHT ? winner.text : undefined;
 }

@@ -11,7 +11,7 @@ import { cropLine, type LineStyle } from './lineImage';
 import { readAmount } from './readAmount';
 import type { Reading, RecognizeLine } from './recognizer';
 
-const TEXT_STYLE: LineStyle = { stretch: 1, cutoff: 0.15 };
+const TEXT_STYLE: LineStyle = { marginAbove: 0.2, marginBelow: 0.35, stretch: 1.1, whitePoint: 0.03, blackPoint: 0.9 };
 const ORIENTATION_SAMPLE_COUNT = 6;
 /** Long enough to hold a word or two, short enough to read quickly. */
 const ORIENTATION_SAMPLE_ASPECT_RATIO = 9;
@@ -21,10 +21,11 @@ const FIRST_PASS_SHARE = 0.8;
 async function isUpsideDown(page: SegmentedPage, recognizeLine: RecognizeLine): Promise<boolean> {
   const getDeviation = (box: Box): number =>
     Math.abs(getWidth(box) / getHeight(box) - ORIENTATION_SAMPLE_ASPECT_RATIO);
-  const lines = [...page.textBoxes]
+  const boxes = [...page.textBoxes]
     .sort((first, second) => getDeviation(first) - getDeviation(second))
-    .slice(0, ORIENTATION_SAMPLE_COUNT)
-    .map((box) => cropLine(page.density, box, TEXT_STYLE));
+    .slice(0, ORIENTATION_SAMPLE_COUNT);
+const style = { ...TEXT_STYLE, marginBelow: TEXT_STYLE.marginAbove };
+const lines = boxes.map((box) => cropLine(page.density, box, style));
   const getConfidence = async (samples: Raster[]): Promise<number> => {
     const readings = await Promise.all(samples.map((line) => recognizeLine(line)));
     return getSum(readings.map((reading) => reading.confidence));
@@ -61,7 +62,7 @@ export async function recognizePage(
       if (!normalizeRecognizedAmount(reading.text) && !isUnreadableAmount(reading, readings)) {
         return reading;
       }
-      const amount = await readAmount(density, reading, reading, recognizeLine);
+      const amount = await readAmount(reading, (style, allowedCharacters) => recognizeLine(cropLine(density, reading, style), allowedCharacters));
       return { ...reading, text: amount ?? reading.text };
     }),
   );

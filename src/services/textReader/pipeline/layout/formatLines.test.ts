@@ -1,0 +1,109 @@
+import { parsePage } from '../../../../../test/support/readerPages';
+import { formatLines } from './formatLines';
+
+const formatDrawings = (...drawings: string[]) => formatLines(drawings.map(parsePage));
+
+describe('a ruled form', () => {
+  it('pairs each wrapped label with the value in the next cell', () => {
+    const lines = formatDrawings(`
+      -------------------------------------------------------
+      | 50 Saldo de    |         | 63 13º Salário |  557,35 |
+      | Salário        |   20,00 | Proporcional   |         |
+      -------------------------------------------------------`);
+    expect(lines).toEqual(['50 Saldo de Salário 20,00', '63 13º Salário Proporcional 557,35']);
+  });
+
+  it('does not take the hours of a label for the value of its blank cell', () => {
+    const lines = formatDrawings(`
+      -----------------------------------
+      | 55 Adic. Noturno 12,00 |        |
+      | horas a 20%            |        |
+      -----------------------------------`);
+    expect(lines).toEqual(['55 Adic. Noturno 12,00 horas a 20%']);
+  });
+
+  it('joins a contract field with the value under it', () => {
+    const lines = formatDrawings(`
+      -----------------------------------------
+      | 23 Remuneração  | 24 Data de Admissão |
+      | 3.000,00        | 15/03/2024          |
+      -----------------------------------------`);
+    expect(lines).toEqual(['23 Remuneração 3.000,00', '24 Data de Admissão 15/03/2024']);
+  });
+
+  it('does not take the second line of a total for a heading', () => {
+    const lines = formatDrawings(`
+      ------------------------
+      | TOTAL DAS  |  245,68 |
+      | DEDUÇÕES   |         |
+      ------------------------`);
+    expect(lines).toEqual(['TOTAL DAS DEDUÇÕES 245,68']);
+  });
+
+  it('marks a value that is not a valid amount as unreadable', () => {
+    const lines = formatDrawings(`
+      ----------------------------
+      | 51 Comissões    | 100,00 |
+      ----------------------------
+      | 57 Gorjetas     | 2o#s,0 |
+      ----------------------------`);
+    expect(lines).toEqual(['51 Comissões 100,00', '57 Gorjetas ?']);
+  });
+});
+
+describe('an unruled statement', () => {
+  it('groups rows by their column and drops the reference column', () => {
+    const lines = formatDrawings(`
+      Cód.  Descrição    Ref.   Proventos   Descontos
+      0901  INSS         7,50                  112,50
+      0101  SALDO       15,00    1.500,00`);
+    expect(lines).toEqual(['PROVENTOS', '0101 SALDO 1.500,00', 'DESCONTOS', '0901 INSS 112,50']);
+  });
+
+  it('splits a row of totals by column', () => {
+    const lines = formatDrawings(`
+      Descrição   Proventos   Descontos
+      Totais       1.500,00      112,50`);
+    expect(lines).toEqual(['PROVENTOS', 'Total de proventos 1.500,00', 'DESCONTOS', 'Total de descontos 112,50']);
+  });
+
+  it('separates tables that stand side by side', () => {
+    const lines = formatDrawings(`
+      PROVENTOS               DESCONTOS
+      Saldo      1.500,00     INSS        112,50
+      Férias       750,00`);
+    expect(lines).toEqual(['PROVENTOS', 'Saldo 1.500,00', 'Férias 750,00', 'DESCONTOS', 'INSS 112,50']);
+  });
+
+  it('takes the section from a column of P and D markers', () => {
+    const lines = formatDrawings(`
+      Vale        D      50,00
+      Saldo       P   1.500,00`);
+    expect(lines).toEqual(['PROVENTOS', 'Saldo 1.500,00', 'DESCONTOS', 'Vale 50,00']);
+  });
+
+  it('removes dot leaders', () => {
+    expect(formatDrawings('Saldo de salário..........1.500,00')).toEqual(['Saldo de salário 1.500,00']);
+  });
+
+  it('pairs totals with the captions above them', () => {
+    const lines = formatDrawings(`
+      Total bruto    Total deduções    Valor líquido
+         1.500,00            112,50         1.387,50`);
+    expect(lines).toEqual(['Total bruto 1.500,00', 'Total deduções 112,50', 'Valor líquido 1.387,50']);
+  });
+
+  it('continues a section on a page that has no heading', () => {
+    const lines = formatDrawings('DESCONTOS\nINSS    112,50', 'Vale     50,00');
+    expect(lines).toEqual(['DESCONTOS', 'INSS 112,50', 'Vale 50,00']);
+  });
+
+  it('leaves what follows the net total outside the sections', () => {
+    const lines = formatDrawings(`
+      PROVENTOS
+      Saldo           1.500,00
+      Valor líquido   1.500,00
+      Base FGTS       6.750,00`);
+    expect(lines.slice(-2)).toEqual(['Valor líquido 1.500,00', 'Base FGTS 6.750,00']);
+  });
+});
