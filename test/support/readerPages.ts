@@ -12,7 +12,11 @@ export function createBox(left: number, top: number, width: number, height: numb
 }
 
 /** A raster of `background` with each layer's boxes painted in its value, in order. */
-export function drawRaster(size: number, background: number, ...layers: [value: number, boxes: Box[]][]): Raster {
+export function drawRaster(
+  size: number,
+  background: number,
+  ...layers: [value: number, boxes: Box[]][]
+): Raster {
   const raster = createRaster(size, size);
   raster.data.fill(background);
   for (const [value, boxes] of layers) fillBoxes(raster, boxes, 0, value);
@@ -21,7 +25,9 @@ export function drawRaster(size: number, background: number, ...layers: [value: 
 
 /** The boxes of `letterCount` letters, 8 pixels wide and 20 high, that form one word. */
 export function createWord(left: number, top: number, letterCount: number): Box[] {
-  return Array.from({ length: letterCount }, (_, index) => createBox(left + index * 13, top, 8, 20));
+  return Array.from({ length: letterCount }, (_, index) =>
+    createBox(left + index * 13, top, 8, 20),
+  );
 }
 
 /** Builds a page from a drawing: `|` and `---` are rules, and two spaces end a fragment. */
@@ -30,7 +36,12 @@ export function parsePage(drawing: string): Page {
     drawing.split('\n').flatMap((row, rowIndex) =>
       [...row.matchAll(pattern)].map(({ 0: text, index }) => ({
         text,
-        ...createBox(index * CHARACTER_WIDTH, rowIndex * ROW_HEIGHT, text.length * CHARACTER_WIDTH, TEXT_HEIGHT),
+        ...createBox(
+          index * CHARACTER_WIDTH,
+          rowIndex * ROW_HEIGHT,
+          text.length * CHARACTER_WIDTH,
+          TEXT_HEIGHT,
+        ),
       })),
     );
   return {

@@ -1,6 +1,5 @@
 import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
 
-import { fromCentavos } from '../../../src/documents/centavos';
 import type { ExpectedDocument } from '../scoreDocument';
 import {
   type Content,
@@ -90,24 +89,24 @@ async function renderMedium(
   );
 }
 
+const toDecimal = (centavos: number): string => (centavos / 100).toFixed(2);
+
 function getExpectedDocument(content: Content): ExpectedDocument {
   const toLines = (
     section: 'earning' | 'deduction',
     items: Content['earnings'],
   ): ExpectedDocument['lines'] =>
-    items
-      .filter(isUsed)
-      .map(({ code, centavos }) => ({
-        code: code || null,
-        value: fromCentavos(centavos),
-        section,
-      }));
+    items.filter(isUsed).map(({ code, centavos }) => ({
+      code: code || null,
+      value: toDecimal(centavos),
+      section,
+    }));
   return {
     lines: [...toLines('earning', content.earnings), ...toLines('deduction', content.deductions)],
     totals: {
-      gross: fromCentavos(sumItems(content.earnings)),
-      deductions: fromCentavos(sumItems(content.deductions)),
-      net: fromCentavos(getNet(content)),
+      gross: toDecimal(sumItems(content.earnings)),
+      deductions: toDecimal(sumItems(content.deductions)),
+      net: toDecimal(getNet(content)),
     },
   };
 }

@@ -23,13 +23,18 @@ const UNIT = /^(?:%|\/.*|h|hs|hrs?|horas?|d|dias?|avos|a|x)\.?$/i;
 const CODE_AND_LABEL =
   /^([\dOIl]{1,5}(?:[.,]\d{1,2}| \d(?= [A-Z]))?)(?:[\s.:)–-]+|(?=[A-Z][a-z]))(.*)$/;
 const CODE_JOINED_TO_THIRTEENTH = /^(63|64[.,]?\d|70)(?=13\S? ?sal)/i;
+/** A sub-numbered code whose dot was read as a space, as in `66 1 - Férias` and `114 1IRRF`. */
+const CODE_WITHOUT_DOT = /^(56|64|66|67|95|112|114|115)[ .,](\d)(?![\d/º°]) ?/;
+const CODE_WITH_S_FOR_FIVE = /^S[\dOS](?= \p{Lu}|\.\d)/u;
 const LABEL_STARTING_WITH_THIRTEEN = /^[1Il]3[oO]?\.? ?(?:sal|prop|ind|s\/|sobre|resc)/i;
 const DATE = /\d{1,2}\/\d{1,2}\/\d{2,4}/g;
 
 function splitCode(text: string): { code: string | null; label: string } {
   const separatedText = text
     .replace(/^[^\dA-Za-zÀ-ú]+/, '')
-    .replace(CODE_JOINED_TO_THIRTEENTH, '$1 ');
+    .replace(CODE_WITH_S_FOR_FIVE, repairDigits)
+    .replace(CODE_JOINED_TO_THIRTEENTH, '$1 ')
+    .replace(CODE_WITHOUT_DOT, '$1.$2 ');
   const [, code = '', label = ''] = CODE_AND_LABEL.exec(`${separatedText} `) ?? [];
   if (!/\d/.test(code) || LABEL_STARTING_WITH_THIRTEEN.test(separatedText)) {
     return { code: null, label: separatedText };

@@ -14,7 +14,11 @@ const isViewMounted = () => screen.UNSAFE_queryByType(ReaderView) !== null;
 
 /** Mounts the host and starts a read. `outcome` resolves with the lines or with the error. */
 async function startRead(options?: ReadOptions, file: Partial<DocumentFile> = {}) {
-  const { textReader, TextReaderHost } = createTextReader(() => ({ size: 3, base64: async () => 'QUJD', ...file }));
+  const { textReader, TextReaderHost } = createTextReader(() => ({
+    size: 3,
+    base64: async () => 'QUJD',
+    ...file,
+  }));
   await renderAsync(<TextReaderHost />);
   let outcome: Promise<unknown> | undefined;
   await act(async () => {
@@ -100,8 +104,11 @@ it('restarts the timeout on progress', async () => {
   expect(isViewMounted()).toBe(true);
 });
 
-it.each(['onContentProcessDidTerminate', 'onRenderProcessGone'])('rejects when the system kills the WebView (%s)', async (eventName) => {
-  const { outcome } = await startRead();
-  await act(async () => getViewProps().dom[eventName]());
-  expect(await outcome).toEqual(new ReadError('readerFailed'));
-});
+it.each(['onContentProcessDidTerminate', 'onRenderProcessGone'])(
+  'rejects when the system kills the WebView (%s)',
+  async (eventName) => {
+    const { outcome } = await startRead();
+    await act(async () => getViewProps().dom[eventName]());
+    expect(await outcome).toEqual(new ReadError('readerFailed'));
+  },
+);

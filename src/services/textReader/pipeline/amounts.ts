@@ -2,7 +2,8 @@
 const AMOUNT =
   /^(?<prefix>[-−+(])?\s?(?:R\$\s?)?(?<infix>-)?(?<number>(?:\d{1,3}(?:\.\d{3})+|\d+),\d{2})\s?(?<suffix>[-−+)CDPV])?$/;
 /** The same shape as OCR damages it: either separator, and "RS" or "A$" for "R$". */
-const DAMAGED_AMOUNT = /^(?<prefix>-)?(?:R[$S5s8§]?|[AN][$S]|\$)?(?<integer>[1-9]\d{0,2}(?:[.,]?\d{3})*|0)[.,]{1,2}(?<cents>\d{2})(?<suffix>[-CD])?$/;
+const DAMAGED_AMOUNT =
+  /^(?<prefix>-)?(?:R[$S5s8§]?|[AN][$S]|\$)?(?<integer>[1-9]\d{0,2}(?:[.,]?\d{3})*|0)[.,]{1,2}(?<cents>\d{2})(?<suffix>[-CD])?$/;
 /** Spaces, and what the remains of a table rule read as. */
 const STRAY_MARKS = /\s|^[|[\]'"“‘.:_]+|[|[\]!'"”’.,:_]+$/g;
 
@@ -21,7 +22,7 @@ export function parseAmount(text: string): Amount | undefined {
 
 /** Restores the separators of a recognized amount. It never adds, drops or changes a digit. */
 export function normalizeRecognizedAmount(text: string): string | undefined {
-const groups = DAMAGED_AMOUNT.exec(text.replace(STRAY_MARKS, ''))?.groups;
+  const groups = DAMAGED_AMOUNT.exec(text.replace(STRAY_MARKS, ''))?.groups;
   if (!groups?.integer) return undefined;
   const integer = groups.integer.replace(/\D/g, '').replace(/\B(?=(\d{3})+$)/g, '.');
   return `${groups.prefix ?? ''}${integer},${groups.cents}${groups.suffix ?? ''}`;

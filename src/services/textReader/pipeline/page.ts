@@ -1,4 +1,4 @@
-import { type Box, getCenterX, getCenterY } from './geometry';
+import { type Box, getCenterX, getCenterY, getHeight } from './geometry';
 
 /** A run of text on one line, with no table rule or wide gap inside it. */
 export interface Fragment extends Box {
@@ -16,16 +16,24 @@ export interface Page {
   rules: Rules;
 }
 
-/** The vertical rules that cross the center line of `box`. */
-export function getRulesAcrossRow(rules: Rules, box: Box): Box[] {
+// Multiples of the box's height, by which a rule may be interrupted where it passes the box.
+const VERTICAL_RULE_TOLERANCE = 0.3;
+const HORIZONTAL_RULE_TOLERANCE = 1;
+
+/** The vertical rules that pass to the left or right of the center of `box`. */
+function getRulesAcrossRow(rules: Rules, box: Box): Box[] {
   const y = getCenterY(box);
-  return rules.vertical.filter((rule) => rule.top <= y && y <= rule.bottom);
+  const tolerance = VERTICAL_RULE_TOLERANCE * getHeight(box);
+  return rules.vertical.filter((rule) => rule.top - tolerance <= y && y <= rule.bottom + tolerance);
 }
 
 /** The horizontal rules that pass above or below the center of `box`. */
-export function getRulesAcrossColumn(rules: Rules, box: Box): Box[] {
+function getRulesAcrossColumn(rules: Rules, box: Box): Box[] {
   const x = getCenterX(box);
-  return rules.horizontal.filter((rule) => rule.left <= x && x <= rule.right);
+  const tolerance = HORIZONTAL_RULE_TOLERANCE * getHeight(box);
+  return rules.horizontal.filter(
+    (rule) => rule.left - tolerance <= x && x <= rule.right + tolerance,
+  );
 }
 
 export function hasVerticalRuleBetween(rules: Rules, left: Box, right: Box): boolean {

@@ -4,7 +4,7 @@ import type { Fragment } from './page';
 
 // Lengths are multiples of the fragment's height.
 const ALIGNMENT_TOLERANCE = 1;
-const MAX_ROW_DISTANCE = 12;
+const MAX_ROW_DISTANCE = 25;
 const MIN_AMOUNT_WIDTH = 1.5;
 const MAX_AMOUNT_WIDTH = 12;
 const WORD = /\p{L}{4}/u;

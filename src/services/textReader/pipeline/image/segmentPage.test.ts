@@ -5,7 +5,9 @@ import { segmentPage } from './segmentPage';
 const findTextBoxes = (ink: Box[]) => segmentPage(drawRaster(600, 0, [200, ink])).textBoxes;
 
 it('joins the words of a line', () => {
-  expect(findTextBoxes([...createWord(100, 100, 4), ...createWord(165, 100, 4)])).toEqual([createBox(100, 100, 112, 20)]);
+  expect(findTextBoxes([...createWord(100, 100, 4), ...createWord(165, 100, 4)])).toEqual([
+    createBox(100, 100, 112, 20),
+  ]);
 });
 
 it('splits a line at a wide gap', () => {
@@ -14,7 +16,9 @@ it('splits a line at a wide gap', () => {
 
 it('splits a line at a vertical rule', () => {
   const rule = createBox(155, 20, 2, 300);
-  expect(findTextBoxes([...createWord(100, 100, 4), rule, ...createWord(165, 100, 4)])).toHaveLength(2);
+  expect(
+    findTextBoxes([...createWord(100, 100, 4), rule, ...createWord(165, 100, 4)]),
+  ).toHaveLength(2);
 });
 
 it('separates text from a rule that it touches', () => {

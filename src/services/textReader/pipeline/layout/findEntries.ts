@@ -34,8 +34,10 @@ const SECTIONS_BY_MARKER: Record<string, DocumentSection> = {
 };
 /** A column of its own that marks each row as an earning or a deduction. */
 const MARKER = /^\(?([PVCD])\)?$|^\(([-+])\)$/;
-/** Days, hours, twelfths and rates, as a reference column holds them, and a detached "R$". */
-const QUANTITY = /^(?:R[$S]|[\d.,:/ ]+(?:%|d|dias?|h|hs|horas?|avos)?|[^\p{L}\d]+|.)$/iu;
+/** Labels with no three-letter word. Other such text is a quantity, or a detached "R$". */
+const SHORT_LABEL = /\b(?:I\.? ?R|V\.? ?[ART]|H\.? ?E|I\.N\.S\.S|D\.S\.R)\b|13[º°]/;
+
+const DATE = /\d\/\d\d\/\d/;
 
 const isAmount = ({ text }: Fragment): boolean => parseAmount(text) !== undefined;
 
@@ -119,11 +121,13 @@ export function findEntries(
     amounts,
     page.rules,
   );
-  const owners = labels.filter(({ text }) => !QUANTITY.test(text));
+  const owners = labels.filter((label) => hasWord(label) || SHORT_LABEL.test(label.text));
   const values = amounts
     .filter((amount) => !isInReferenceColumn(headers, amount))
     .map((amount) => ({ owner: findOwner(owners, amount, page.rules), amount }));
-  const entries = sortInReadingOrder(labels).map((label) => ({
+  const entries = sortInReadingOrder(
+    labels.filter((label) => owners.includes(label) || DATE.test(label.text)),
+  ).map((label) => ({
     label: label.text,
     values: values
       .filter(({ owner }) => owner === label)

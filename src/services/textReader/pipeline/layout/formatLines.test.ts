@@ -64,7 +64,12 @@ describe('an unruled statement', () => {
     const lines = formatDrawings(`
       Descrição   Proventos   Descontos
       Totais       1.500,00      112,50`);
-    expect(lines).toEqual(['PROVENTOS', 'Total de proventos 1.500,00', 'DESCONTOS', 'Total de descontos 112,50']);
+    expect(lines).toEqual([
+      'PROVENTOS',
+      'Total de proventos 1.500,00',
+      'DESCONTOS',
+      'Total de descontos 112,50',
+    ]);
   });
 
   it('separates tables that stand side by side', () => {
@@ -72,7 +77,13 @@ describe('an unruled statement', () => {
       PROVENTOS               DESCONTOS
       Saldo      1.500,00     INSS        112,50
       Férias       750,00`);
-    expect(lines).toEqual(['PROVENTOS', 'Saldo 1.500,00', 'Férias 750,00', 'DESCONTOS', 'INSS 112,50']);
+    expect(lines).toEqual([
+      'PROVENTOS',
+      'Saldo 1.500,00',
+      'Férias 750,00',
+      'DESCONTOS',
+      'INSS 112,50',
+    ]);
   });
 
   it('takes the section from a column of P and D markers', () => {
@@ -83,14 +94,20 @@ describe('an unruled statement', () => {
   });
 
   it('removes dot leaders', () => {
-    expect(formatDrawings('Saldo de salário..........1.500,00')).toEqual(['Saldo de salário 1.500,00']);
+    expect(formatDrawings('Saldo de salário..........1.500,00')).toEqual([
+      'Saldo de salário 1.500,00',
+    ]);
   });
 
   it('pairs totals with the captions above them', () => {
     const lines = formatDrawings(`
       Total bruto    Total deduções    Valor líquido
          1.500,00            112,50         1.387,50`);
-    expect(lines).toEqual(['Total bruto 1.500,00', 'Total deduções 112,50', 'Valor líquido 1.387,50']);
+    expect(lines).toEqual([
+      'Total bruto 1.500,00',
+      'Total deduções 112,50',
+      'Valor líquido 1.387,50',
+    ]);
   });
 
   it('continues a section on a page that has no heading', () => {

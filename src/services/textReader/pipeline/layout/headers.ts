@@ -25,6 +25,9 @@ const ROLE_PATTERNS: [HeaderRole, RegExp][] = [
 ];
 const FILLER_WORD = /^(?:d[aeo]s?|em|rs|rescisori[ao]s|rescisao|calculo|legais|[^0-9]|\d)$/;
 
+/** In line heights: how far from its header a differently aligned value may stand. */
+const MAX_HEADER_OFFSET = 3;
+
 function getWordRoles(text: string): (HeaderRole | undefined)[] {
   return normalizeLabel(text.replace(/[:/]/g, ' '))
     .split(' ')
@@ -60,22 +63,31 @@ function findGoverningHeader(row: Header[], amount: Box): Header | undefined {
 const isSection = (role?: HeaderRole): role is DocumentSection =>
   role === 'earning' || role === 'deduction';
 
-export function findSection(headers: Header[], amount: Box): DocumentSection | undefined {
-  const row = getRowAbove(
+function getSectionRow(headers: Header[], box: Box): Header[] {
+  return getRowAbove(
     headers.filter(({ role }) => isSection(role)),
-    amount,
+    box,
   );
-  const role = findGoverningHeader(row, amount)?.role;
+}
+
+export function findSection(headers: Header[], amount: Box): DocumentSection | undefined {
+  const role = findGoverningHeader(getSectionRow(headers, amount), amount)?.role;
   return isSection(role) ? role : undefined;
 }
 
-/** Whether `amount` is a quantity, rate or tax base rather than money paid or deducted. */
-export function isInReferenceColumn(headers: Header[], amount: Box): boolean {
-  const row = getRowAbove(headers, amount);
-  const header = findGoverningHeader(row, amount);
+/** Whether `box` holds a quantity, rate or tax base rather than money paid or deducted. */
+export function isInReferenceColumn(headers: Header[], box: Box): boolean {
+  const maxGap = MAX_HEADER_OFFSET * getHeight(box);
+  const row = getRowAbove(headers, box);
+  const header = findGoverningHeader(row, box);
+  if (header?.role === 'reference')
+    return header !== row.at(-1) && -getOverlapX(header, box) < maxGap;
+  // The column's own header may be unknown or misread, but it ends before both money columns.
+  const [first, second] = row.filter(({ role }) => isSection(role));
   return (
-    header?.role === 'reference' &&
-    header !== row.at(-1) &&
-    getOverlapX(header, amount) > -3 * getHeight(amount)
+    first !== undefined &&
+    second !== undefined &&
+    first.role !== second.role &&
+    first.left - box.right > maxGap / 2
   );
 }

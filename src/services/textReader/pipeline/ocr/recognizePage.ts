@@ -8,10 +8,16 @@ import { type SegmentedPage, segmentPage } from '../image/segmentPage';
 import type { Page } from '../page';
 import { isUnreadableAmount } from '../valueColumns';
 import { cropLine, type LineStyle } from './lineImage';
-import { readAmount } from './readAmount';
+import { readAmount, readText, type Reread } from './reread';
 import type { Reading, RecognizeLine } from './recognizer';
 
-const TEXT_STYLE: LineStyle = { marginAbove: 0.2, marginBelow: 0.35, stretch: 1.1, whitePoint: 0.03, blackPoint: 0.9 };
+const TEXT_STYLE: LineStyle = {
+  marginAbove: 0.2,
+  marginBelow: 0.35,
+  stretch: 1.1,
+  whitePoint: 0.03,
+  blackPoint: 0.9,
+};
 const ORIENTATION_SAMPLE_COUNT = 6;
 /** Long enough to hold a word or two, short enough to read quickly. */
 const ORIENTATION_SAMPLE_ASPECT_RATIO = 9;
@@ -24,8 +30,8 @@ async function isUpsideDown(page: SegmentedPage, recognizeLine: RecognizeLine): 
   const boxes = [...page.textBoxes]
     .sort((first, second) => getDeviation(first) - getDeviation(second))
     .slice(0, ORIENTATION_SAMPLE_COUNT);
-const style = { ...TEXT_STYLE, marginBelow: TEXT_STYLE.marginAbove };
-const lines = boxes.map((box) => cropLine(page.density, box, style));
+  const style = { ...TEXT_STYLE, marginBelow: TEXT_STYLE.marginAbove };
+  const lines = boxes.map((box) => cropLine(page.density, box, style));
   const getConfidence = async (samples: Raster[]): Promise<number> => {
     const readings = await Promise.all(samples.map((line) => recognizeLine(line)));
     return getSum(readings.map((reading) => reading.confidence));
@@ -59,10 +65,12 @@ export async function recognizePage(
   );
   const fragments = await Promise.all(
     readings.map(async (reading) => {
+      const reread: Reread = (style, allowedCharacters) =>
+        recognizeLine(cropLine(density, reading, style), allowedCharacters);
       if (!normalizeRecognizedAmount(reading.text) && !isUnreadableAmount(reading, readings)) {
-        return reading;
+        return { ...reading, ...(await readText(reading, reread)) };
       }
-      const amount = await readAmount(reading, (style, allowedCharacters) => recognizeLine(cropLine(density, reading, style), allowedCharacters));
+      const amount = await readAmount(reading, reread);
       return { ...reading, text: amount ?? reading.text };
     }),
   );

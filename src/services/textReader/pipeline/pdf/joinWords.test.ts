@@ -3,12 +3,17 @@ import type { Box } from '../geometry';
 import type { Fragment } from '../page';
 import { joinWords } from './joinWords';
 
-const createTextWord = (text: string, left: number): Fragment => ({ text, ...createBox(left, 0, text.length * 10, 16) });
+const createTextWord = (text: string, left: number): Fragment => ({
+  text,
+  ...createBox(left, 0, text.length * 10, 16),
+});
 const joinTexts = (words: Fragment[], vertical: Box[] = []) =>
   joinWords(words, { horizontal: [], vertical }).map(({ text }) => text);
 
 it('orders words by position', () => {
-  expect(joinTexts([createTextWord('Salário', 55), createTextWord('Saldo', 0)])).toEqual(['Saldo Salário']);
+  expect(joinTexts([createTextWord('Salário', 55), createTextWord('Saldo', 0)])).toEqual([
+    'Saldo Salário',
+  ]);
 });
 
 it('adds no space inside a word that was drawn in pieces', () => {
