@@ -11,6 +11,7 @@ import { FONT_FAMILY } from '../constants/typography';
 import { useStores } from '../contexts/AppContext';
 import { i18n } from '../locales/i18n';
 import { useEntitlementRefresh } from './useEntitlementRefresh';
+import { useHistoryPreload } from './useHistoryPreload';
 import { useLanguage } from './useLanguage';
 
 const FONT_ASSETS = {
@@ -29,6 +30,8 @@ export function useStartup(): boolean {
   const language = useLanguage();
   const isReady =
     arePreferencesLoaded && isEntitlementLoaded && (areFontsLoaded || fontError !== null);
+
+  useHistoryPreload();
 
   useEffect(() => {
     void preferences.getState().load();

@@ -59,6 +59,15 @@ describe('format 1', () => {
     expect(checks).toMatchObject([{ netDifference: '-100.00' }]);
   });
 
+  test('compares its termination with a new document', async () => {
+    const getState = await launchHistory();
+    const entry = getState().entries.find(({ type }) => type === 'termination');
+
+    const { calculation } = await getState().openEntry(entry?.id ?? '');
+
+    expect(createDocumentCheck(calculation).lines).toEqual(CHECK.lines);
+  });
+
   test('opens its entitlement', async () => {
     expect(await readEntitlement()).toMatchObject({ isPro: true });
   });

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
@@ -11,15 +11,11 @@ import { StateMessage } from '../layouts/StateMessage';
 import { SearchableEntries } from './SearchableEntries';
 import { UnreadableEntriesNotice } from './UnreadableEntriesNotice';
 
-/** The History tab of a Pro user. It loads the entries on mount. */
+/** The History tab of a Pro user. */
 export function HistoryContent(): ReactElement {
   const { t } = useTranslation('history');
   const navigation = useAppNavigation();
   const { status, entries, loadEntries } = useStore(useStores().history);
-
-  useEffect(() => {
-    void loadEntries();
-  }, [loadEntries]);
 
   if (status === 'loading') {
     return <ActivityIndicator size="large" aria-label={t('loading')} style={styles.spinner} />;

@@ -22,17 +22,19 @@ export function searchEntries(entries: HistoryEntry[], query: string): HistoryEn
   });
 }
 
-/** Groups `entries` by their month on the device's calendar, keeping their order. */
+/** Groups `entries`, which are newest first, by their month on the device's calendar. */
 export function groupEntriesByMonth(entries: HistoryEntry[]): MonthSection[] {
-  const sections = new Map<number, MonthSection>();
+  const sections: MonthSection[] = [];
+  let monthStartTimestamp = '';
   for (const entry of entries) {
-    const monthStart = startOfMonth(entry.createdAt);
-    const section = sections.get(monthStart.getTime()) ?? {
-      key: toLocalIsoDate(monthStart),
-      data: [],
-    };
-    section.data.push(entry);
-    sections.set(monthStart.getTime(), section);
+    const section = sections.at(-1);
+    if (section && entry.createdAt >= monthStartTimestamp) {
+      section.data.push(entry);
+    } else {
+      const monthStart = startOfMonth(entry.createdAt);
+      monthStartTimestamp = monthStart.toISOString();
+      sections.push({ key: toLocalIsoDate(monthStart), data: [entry] });
+    }
   }
-  return [...sections.values()];
+  return sections;
 }
