@@ -21,7 +21,7 @@ export function CheckDocumentButton({
     <ActionButton
       icon="text-box-search-outline"
       label={t('checkButton')}
-      onPress={() => runIfPro(() => navigation.push('DocumentSource', { calculation }))}
+      onPress={() => runIfPro(() => navigation.navigate('DocumentSource', { calculation }))}
     />
   );
 }

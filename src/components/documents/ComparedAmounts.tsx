@@ -51,6 +51,7 @@ export function ComparedAmounts({ line, differenceColor }: ComparedAmountsProps)
           <AppText
             variant={isDifference ? 'titleSmall' : 'bodyMedium'}
             color={isDifference ? differenceColor : 'text'}
+            style={isStacked && styles.stackedAmount}
           >
             {text ?? '—'}
           </AppText>
@@ -68,7 +69,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
+  stackedAmount: { marginLeft: 'auto' },
 });

@@ -22,7 +22,7 @@ export function SavedCheckList({ calculation }: { calculation: Calculation }): R
           icon="text-box-check-outline"
           title={t('saved.title', { date: formatDate(toLocalIsoDate(new Date(check.createdAt))) })}
           description={`${t(`saved.sources.${check.source}`)} · ${check.headline.amountText}`}
-          onPress={() => navigation.push('SavedComparison', { calculation, check })}
+          onPress={() => navigation.navigate('SavedComparison', { calculation, check })}
         />
       ))}
     </RowList>
