@@ -9,6 +9,7 @@ import {
 } from '../../test/support/calcInputs';
 import { calculateBreakdown, type CalcInput, type ItemId } from '../engine';
 import type { Language } from '../locales/languages';
+import type { NextStep } from './calcResult';
 import { explainBreakdown } from './explainBreakdown';
 
 function explain(input: CalcInput, language: Language = 'pt-BR') {
@@ -21,6 +22,10 @@ function explain(input: CalcInput, language: Language = 'pt-BR') {
 
 function explainItem(input: CalcInput, id: ItemId, language?: Language) {
   return explain(input, language).items.find((item) => item.id === id);
+}
+
+function getNextStep(input: CalcInput, id: NextStep['id']) {
+  return explain(input).nextSteps.find((step) => step.id === id);
 }
 
 function listFormulaLines(input: CalcInput, id: ItemId) {
@@ -208,11 +213,22 @@ describe('next steps', () => {
   });
 
   test('a resignation says why there is no unemployment insurance', () => {
-    const { nextSteps } = explain({ ...TERMINATION, reason: 'resignation' });
+    expect(
+      getNextStep({ ...TERMINATION, reason: 'resignation' }, 'unemployment')?.description,
+    ).toContain('Quem pede demissão não tem direito');
+  });
 
-    expect(nextSteps.find(({ id }) => id === 'unemployment')?.description).toContain(
-      'Quem pede demissão não tem direito',
-    );
+  test('a worker with a new job is not told to request unemployment insurance', () => {
+    expect(
+      getNextStep({ ...TERMINATION, noticeMode: 'waived', hasNewJob: true }, 'unemployment')
+        ?.description,
+    ).toContain('não pode receber o seguro');
+  });
+
+  test('an indirect dismissal has no request window before the court decides', () => {
+    expect(
+      getNextStep({ ...TERMINATION, reason: 'indirectDismissal' }, 'unemployment')?.description,
+    ).toContain('Depois que a Justiça reconhece');
   });
 });
 

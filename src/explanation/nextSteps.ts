@@ -27,7 +27,7 @@ function createFgtsStep({ items }: TerminationBreakdown, t: Translator): NextSte
   };
 }
 
-/** Has a `date` only when the reason gives unemployment insurance. */
+/** Has a `date` only when the worker can request the insurance from the end date. */
 function createUnemploymentStep(
   { deadlines, facts }: TerminationBreakdown,
   t: Translator,
@@ -37,9 +37,12 @@ function createUnemploymentStep(
     title: t.nextSteps('unemployment.title'),
     legalLinks: createLegalLinks(['law7998:3'], t),
   };
-  if (!REASON_RULES[facts.effectiveReason].hasUnemploymentInsurance) {
-    return { ...step, description: t.benefitTexts(`eligibility.reasons.${facts.effectiveReason}`) };
+  const reason = facts.effectiveReason;
+  // An indirect dismissal has no request window until a court confirms it.
+  if (!REASON_RULES[reason].hasUnemploymentInsurance || reason === 'indirectDismissal') {
+    return { ...step, description: t.benefitTexts(`eligibility.reasons.${reason}`) };
   }
+  if (facts.isNoticeForfeited) return { ...step, description: t.nextSteps('unemployment.newJob') };
   const description = t.nextSteps('unemployment.window', {
     start: formatDate(deadlines.unemploymentRequestStart),
     end: formatDate(deadlines.unemploymentRequestEnd),

@@ -16,6 +16,7 @@ export const nextSteps: Translation<typeof portuguese> = {
   },
   unemployment: {
     title: 'Unemployment insurance',
+    newJob: 'Because you already have a new job, you cannot receive it.',
     window:
       'You may be eligible. Request it from {{start}} to {{end}}, in the Carteira de Trabalho Digital app or at a Sine office.',
   },

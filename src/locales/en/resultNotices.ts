@@ -28,7 +28,7 @@ export const resultNotices: Translation<typeof portuguese> = {
     clause:
       'Because the contract has an early termination clause (CLT, art. 481), the rules of an open-ended contract apply.',
     indirectDismissal:
-      'Indirect dismissal depends on a labor court’s decision. These amounts apply if the court confirms it.',
+      'Indirect dismissal depends on a labor court’s decision. These amounts and deadlines apply only if the court confirms it, and the FGTS withdrawal comes after the decision.',
     justCause:
       'Just cause pays no notice, no FGTS fine, and no proportional 13th salary or vacation. The TST has yet to rule on those last two (Tema 96).',
     newJob:

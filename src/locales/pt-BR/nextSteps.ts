@@ -11,6 +11,7 @@ export const nextSteps = {
   },
   unemployment: {
     title: 'Seguro-desemprego',
+    newJob: 'Como você já tem outro emprego, não pode receber o seguro.',
     window:
       'Você pode ter direito. Peça de {{start}} a {{end}}, no app Carteira de Trabalho Digital ou em um posto do Sine.',
   },

@@ -25,7 +25,7 @@ export const resultNotices = {
     clause:
       'Como o contrato tem a cláusula que permite sair antes do prazo (CLT, art. 481), valem as regras de um contrato comum.',
     indirectDismissal:
-      'A rescisão indireta depende de uma decisão da Justiça do Trabalho. Estes valores valem se ela for reconhecida.',
+      'A rescisão indireta depende de uma decisão da Justiça do Trabalho. Estes valores e prazos só valem se ela for reconhecida, e o saque do FGTS vem depois da decisão.',
     justCause:
       'Na justa causa não há aviso prévio, multa do FGTS, nem 13º e férias proporcionais. O TST ainda vai decidir sobre esses dois últimos (Tema 96).',
     newJob:
