@@ -230,6 +230,27 @@ describe('next steps', () => {
       getNextStep({ ...TERMINATION, reason: 'indirectDismissal' }, 'unemployment')?.description,
     ).toContain('Depois que a Justiça reconhece');
   });
+
+  test('a probation under 15 days may still withdraw its FGTS', () => {
+    const input: CalcInput = {
+      ...TERMINATION,
+      reason: 'probationEnd',
+      hireDate: '2026-06-06',
+      fgtsBalance: undefined,
+    };
+
+    expect(getNextStep(input, 'fgts')?.description).toContain('Você pode sacar');
+  });
+
+  test('the birthday withdrawal releases nothing where there is no fine', () => {
+    const input: CalcInput = {
+      ...TERMINATION,
+      reason: 'fixedTermEnd',
+      hasBirthdayWithdrawal: true,
+    };
+
+    expect(getNextStep(input, 'fgts')?.description).toContain('não há saque agora');
+  });
 });
 
 describe('input summary', () => {
@@ -253,6 +274,7 @@ test.each<[string, CalcInput]>([
   ['art. 481', { ...EARLY_END, hasEarlyTerminationClause: true }],
   ['Súmula 276', { ...TERMINATION, noticeMode: 'waived', hasNewJob: true }],
   ['mais um ano de empresa', { ...TERMINATION, hireDate: '2025-06-16' }],
+  ['deve depositar 8%', { ...TERMINATION, hireDate: '2026-06-06', fgtsBalance: undefined }],
   ['FGTS foi estimado', { ...TERMINATION, fgtsBalance: undefined }],
   ['até R$ 1.980,38', { ...NET_SALARY, familyAllowanceChildCount: 1 }],
   ['12 dos 18 meses', UNEMPLOYMENT],

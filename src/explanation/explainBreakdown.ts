@@ -34,7 +34,10 @@ export function explainBreakdown(
     distribution: createDistribution(breakdown, items, t),
     warnings: breakdown.warnings.map((warning) => explainWarning(warning, t)),
     notes: listNotes(breakdown, input, t),
-    nextSteps: breakdown.type === 'termination' ? listNextSteps(breakdown, t) : [],
+    nextSteps:
+      breakdown.type === 'termination' && input.type === 'termination'
+        ? listNextSteps(breakdown, input, t)
+        : [],
     tableVersion: breakdown.tableVersion,
     computedAt,
   };

@@ -1,4 +1,9 @@
-import { findItem, REASON_RULES, type TerminationBreakdown } from '../engine';
+import {
+  findItem,
+  REASON_RULES,
+  type TerminationBreakdown,
+  type TerminationInput,
+} from '../engine';
 import type { NextStep } from './calcResult';
 import { formatDate, formatMoney } from './format';
 import { createLegalLinks } from './legalLinks';
@@ -14,15 +19,25 @@ function createPaymentStep({ deadlines, facts }: TerminationBreakdown, t: Transl
   };
 }
 
-function createFgtsStep({ items }: TerminationBreakdown, t: Translator): NextStep {
-  const withdrawal = findItem(items, 'fgtsWithdrawal');
-  const key = withdrawal?.operands.hasBirthdayWithdrawal ? 'fgts.birthday' : 'fgts.available';
+/** A withdrawal can be allowed and still have no item: its estimated amount is zero. */
+function getNoWithdrawalKey({ facts }: TerminationBreakdown, input: TerminationInput) {
+  const isAllowed = REASON_RULES[facts.effectiveReason].withdrawalPercent > 0;
+  return isAllowed && !input.hasBirthdayWithdrawal ? 'fgts.unknownAmount' : 'fgts.unavailable';
+}
+
+function createFgtsStep(
+  breakdown: TerminationBreakdown,
+  input: TerminationInput,
+  t: Translator,
+): NextStep {
+  const withdrawal = findItem(breakdown.items, 'fgtsWithdrawal');
+  const key = input.hasBirthdayWithdrawal ? 'fgts.birthday' : 'fgts.available';
   return {
     id: 'fgts',
     title: t.nextSteps('fgts.title'),
     description: withdrawal
       ? t.nextSteps(key, { amount: formatMoney(withdrawal.amount) })
-      : t.nextSteps('fgts.unavailable'),
+      : t.nextSteps(getNoWithdrawalKey(breakdown, input)),
     legalLinks: createLegalLinks(withdrawal?.legalRefs ?? ['law8036:20'], t),
   };
 }
@@ -69,10 +84,14 @@ function createClaimStep({ deadlines }: TerminationBreakdown, t: Translator): Ne
   };
 }
 
-export function listNextSteps(breakdown: TerminationBreakdown, t: Translator): NextStep[] {
+export function listNextSteps(
+  breakdown: TerminationBreakdown,
+  input: TerminationInput,
+  t: Translator,
+): NextStep[] {
   return [
     createPaymentStep(breakdown, t),
-    createFgtsStep(breakdown, t),
+    createFgtsStep(breakdown, input, t),
     createUnemploymentStep(breakdown, t),
     createDocumentsStep(t),
     createClaimStep(breakdown, t),

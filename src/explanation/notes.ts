@@ -31,7 +31,7 @@ function listTerminationNotes(
   input: TerminationInput,
   t: Translator,
 ): Note[] {
-  const { facts, items } = breakdown;
+  const { facts } = breakdown;
   const { notice, hasProportionalItems } = REASON_RULES[facts.effectiveReason];
   const isAfterYearEnd =
     getMonth(input.endDate) === 1 && getYear(input.hireDate) < getYear(input.endDate);
@@ -48,7 +48,8 @@ function listTerminationNotes(
     hasProportionalItems &&
       input.isThirteenthPaid === true &&
       t.resultNotices('notes.thirteenthPaid', { twelfths: formatTwelfths(facts.thirteenthMonths) }),
-    findItem(items, 'fgtsEstimate') !== undefined && t.resultNotices('notes.fgtsEstimated'),
+    input.fgtsBalance === undefined &&
+      t.resultNotices(facts.serviceMonths > 0 ? 'notes.fgtsEstimated' : 'notes.fgtsNotEstimated'),
     facts.balanceDays.paidDays > 0 && explainMissingFamilyAllowance(breakdown, input, t),
   ];
 }

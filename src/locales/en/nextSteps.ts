@@ -11,6 +11,8 @@ export const nextSteps: Translation<typeof portuguese> = {
       'You may withdraw up to {{amount}}. Request it in the FGTS app once the employer reports that you left.',
     birthday:
       'With the birthday withdrawal, you get only the fine: up to {{amount}}. Request it in the FGTS app.',
+    unknownAmount:
+      'You may withdraw what the employer deposited. See the amount and request it in the FGTS app.',
     unavailable:
       'In your case there is no withdrawal now. The balance stays yours and keeps earning interest.',
   },

@@ -14,7 +14,8 @@ export const benefitTexts = {
     caption: 'Vai para a conta do FGTS',
     rationale:
       'A empresa também deposita FGTS sobre o último salário, o aviso e o 13º ainda não adiantado. Esse depósito não sai do seu pagamento e não está no total.',
-    estimated: 'O último salário ficou fora desta conta porque já entrou no saldo estimado.',
+    estimated:
+      'O último salário ficou fora desta conta porque o depósito dele conta como parte do saldo.',
   },
   fgtsFineOnDeposit: {
     rationale:

@@ -7,6 +7,7 @@ export const nextSteps = {
     available:
       'Você pode sacar até {{amount}}. Peça no app FGTS, depois que a empresa informar a sua saída.',
     birthday: 'Com o saque-aniversário, você saca só a multa: até {{amount}}. Peça no app FGTS.',
+    unknownAmount: 'Você pode sacar o que a empresa depositou. Veja o valor e peça no app FGTS.',
     unavailable: 'No seu caso não há saque agora. O saldo continua seu e fica rendendo na conta.',
   },
   unemployment: {
