@@ -42,6 +42,18 @@ function drawMonthStrip(input: CalcInput, id: ItemId): string | undefined {
 }
 
 describe('items', () => {
+  test('an advance deducted under just cause is not called a double payment', () => {
+    const input: CalcInput = { ...TERMINATION, reason: 'justCause', thirteenthAdvance: '500.00' };
+
+    expect(explainItem(input, 'thirteenthAdvance')?.rationale).not.toContain('duas vezes');
+  });
+
+  test('a birthday withdrawal under an agreement explains its 80%', () => {
+    const input: CalcInput = { ...TERMINATION, reason: 'agreement', hasBirthdayWithdrawal: true };
+
+    expect(explainItem(input, 'fgtsWithdrawal')?.rationale).toContain('80% da multa');
+  });
+
   test('the notice shows its days, its arithmetic and its law', () => {
     expect(explainItem(TERMINATION, 'noticePay')).toMatchObject({
       label: 'Aviso prévio indenizado',
@@ -288,5 +300,11 @@ test.each<[string, CalcInput]>([
 test('a warning names its limit', () => {
   expect(explain({ ...NET_SALARY, grossSalary: '1000.00' }).warnings).toEqual([
     expect.stringContaining('R$ 1.621,00'),
+  ]);
+});
+
+test('a capped deduction is not presented as a cancelled debt', () => {
+  expect(explain({ ...TERMINATION, payrollLoan: '20000.00' }).warnings).toEqual([
+    expect.stringContaining('não perdoa dívidas'),
   ]);
 });

@@ -80,6 +80,9 @@ export function explainFgtsWithdrawal(
       hasBirthdayWithdrawal
         ? t.benefitTexts('fgtsWithdrawal.birthdayRationale')
         : t.benefitTexts('fgtsWithdrawal.rationale', { percent: formatPercent(percent) }),
+      hasBirthdayWithdrawal &&
+        percent < 100 &&
+        t.benefitTexts('fgtsWithdrawal.birthdayShare', { percent: formatPercent(percent) }),
     ],
   };
 }

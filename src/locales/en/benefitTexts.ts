@@ -28,6 +28,7 @@ export const benefitTexts: Translation<typeof portuguese> = {
     captionWithoutFine: 'Up to this amount',
     rationale:
       'You may withdraw {{percent}} of the account: the balance, the termination deposit and any fine. If you withdrew some before, you will get less.',
+    birthdayShare: 'Under an agreement, you withdraw {{percent}} of the fine.',
     birthdayRationale:
       'Because you chose the birthday withdrawal, only the fine is released now. The rest stays in the account.',
   },

@@ -57,7 +57,7 @@ export const deductionTexts: Translation<typeof portuguese> = {
     alimony:
       'Alimony set by a court or a notary is deducted and passed on. It lowers the income tax base.',
     thirteenthAdvance:
-      'The part of the 13th salary that you already got this year is deducted, so that it is not paid twice.',
+      'The part of the 13th salary that you got in advance this year is deducted on termination.',
     salaryAdvance:
       'The advance that you already got in the last month is deducted, so that it is not paid twice.',
     payrollLoan:

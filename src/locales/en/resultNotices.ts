@@ -20,7 +20,7 @@ export const resultNotices: Translation<typeof portuguese> = {
     deductionsAboveRemuneration:
       'Other deductions, with any notice not served, exceed one month’s pay ({{remuneration}}), which is the CLT’s limit (art. 477, § 5). It is worth checking.',
     deductionsCapped:
-      'The deductions exceed what the employer owes. Termination pay cannot be negative, so {{uncoveredAmount}} was left undeducted.',
+      'The deductions exceed what the employer owes. Termination pay cannot be negative, so {{uncoveredAmount}} was left undeducted. That does not cancel debts such as alimony or a loan.',
     vacationTooShort:
       'Under the CLT (art. 134, § 1), no vacation may be shorter than {{minimumDays}} days.',
   },

@@ -26,6 +26,7 @@ export const benefitTexts = {
     captionWithoutFine: 'Até este valor',
     rationale:
       'Você pode sacar {{percent}} do que há na conta: o saldo, o depósito da rescisão e a multa, se houver. Se você já sacou uma parte antes, o valor será menor.',
+    birthdayShare: 'No acordo, você saca {{percent}} da multa.',
     birthdayRationale:
       'Como você escolheu o saque-aniversário, só a multa é liberada agora. O resto do saldo continua na conta.',
   },

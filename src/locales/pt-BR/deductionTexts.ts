@@ -52,7 +52,7 @@ export const deductionTexts = {
     alimony:
       'A pensão fixada pela Justiça ou em cartório é descontada e repassada. Ela diminui a base do imposto de renda.',
     thirteenthAdvance:
-      'A parte do 13º que você já recebeu neste ano é descontada, para não ser paga duas vezes.',
+      'A parte do 13º que você recebeu adiantada neste ano é descontada na rescisão.',
     salaryAdvance:
       'O vale que você já recebeu no último mês é descontado, para não ser pago duas vezes.',
     payrollLoan:

@@ -17,7 +17,7 @@ export const resultNotices = {
     deductionsAboveRemuneration:
       'Os outros descontos, somados ao aviso não cumprido se houver, passam de um mês de remuneração ({{remuneration}}), que é o limite da CLT (art. 477, § 5º). Vale conferir.',
     deductionsCapped:
-      'Os descontos passam do que a empresa tem a pagar. Como a rescisão não pode ficar negativa, deixamos de descontar {{uncoveredAmount}}.',
+      'Os descontos passam do que a empresa tem a pagar. Como a rescisão não pode ficar negativa, deixamos de descontar {{uncoveredAmount}}. Isso não perdoa dívidas como pensão e empréstimo.',
     vacationTooShort:
       'Pela CLT (art. 134, § 1º), nenhum período de férias pode ter menos de {{minimumDays}} dias.',
   },
