@@ -42,6 +42,12 @@ function drawMonthStrip(input: CalcInput, id: ItemId): string | undefined {
 }
 
 describe('items', () => {
+  test('zero vacation months are explained when the period starts after the last day', () => {
+    expect(
+      explainItem({ ...TERMINATION, hireDate: '2025-06-16' }, 'proportionalVacation')?.rationale,
+    ).toContain('contariam a partir de 16/06/2026');
+  });
+
   test('an advance deducted under just cause is not called a double payment', () => {
     const input: CalcInput = { ...TERMINATION, reason: 'justCause', thirteenthAdvance: '500.00' };
 
@@ -193,6 +199,15 @@ describe('charts', () => {
     expect(drawMonthStrip(TERMINATION, 'proportionalVacation')).toBe('MAMjjasondjf');
   });
 
+  test('the strip on notice continues the vacation strip of a leap day hire', () => {
+    const input = { ...TERMINATION, hireDate: '2024-02-29' };
+
+    expect([
+      drawMonthStrip(input, 'proportionalVacation'),
+      drawMonthStrip(input, 'vacationOnNotice'),
+    ]).toEqual(['MAMJjasondjf', 'mamjJasondjf']);
+  });
+
   test('a strip shifts to show a projection into January', () => {
     expect(drawMonthStrip({ ...TERMINATION, endDate: '2026-12-18' }, 'thirteenthOnNotice')).toBe(
       'fmamjjasondJ',
@@ -287,6 +302,7 @@ test.each<[string, CalcInput]>([
   ['Súmula 276', { ...TERMINATION, noticeMode: 'waived', hasNewJob: true }],
   ['mais um ano de empresa', { ...TERMINATION, hireDate: '2025-06-16' }],
   ['deve depositar 8%', { ...TERMINATION, hireDate: '2026-06-06', fgtsBalance: undefined }],
+  ['não dá férias', { ...TERMINATION, hireDate: '2025-06-16', unjustifiedAbsences: 33 }],
   ['FGTS foi estimado', { ...TERMINATION, fgtsBalance: undefined }],
   ['até R$ 1.980,38', { ...NET_SALARY, familyAllowanceChildCount: 1 }],
   ['12 dos 18 meses', UNEMPLOYMENT],

@@ -26,6 +26,12 @@ function explainMissingFamilyAllowance(
   return t.resultNotices('notes.familyAllowanceAboveLimit', { payLimit });
 }
 
+/** Absences can leave the period that completes on the end date with no vacation days. */
+function explainFinalPeriod({ items }: Breakdown, t: Translator): Note {
+  const days = findItem(items, 'accruedVacation')?.operands.finalPeriodDays ?? 0;
+  return t.resultNotices(days > 0 ? 'notes.periodOnEndDate' : 'notes.periodLost');
+}
+
 function listTerminationNotes(
   breakdown: TerminationBreakdown,
   input: TerminationInput,
@@ -43,7 +49,7 @@ function listTerminationNotes(
     notice === 'half' &&
       facts.paidNoticeDays > 0 &&
       t.resultNotices('notes.agreementProjection', { date: formatDate(facts.projectedEnd) }),
-    facts.completesVacationPeriod && t.resultNotices('notes.periodOnEndDate'),
+    facts.completesVacationPeriod && explainFinalPeriod(breakdown, t),
     isAfterYearEnd && t.resultNotices('notes.previousThirteenth'),
     hasProportionalItems &&
       input.isThirteenthPaid === true &&

@@ -3,7 +3,7 @@ import { monthsInYear } from 'date-fns/constants';
 import type { ItemOf } from '../breakdown';
 import { addYears, getMonth } from '../calendar/isoDate';
 import { calculateVacationThird } from '../commonItems';
-import type { DecimalString } from '../input';
+import type { DecimalString, IsoDate } from '../input';
 import { createItem, createItemSum, type OptionalItem } from '../items';
 import type { LegalReferenceId } from '../legalReferences';
 import { parseMoney, prorateMoney, type Money } from '../money';
@@ -24,6 +24,11 @@ const ENTITLEMENT_BY_ABSENCES = [
 function getEntitledDays({ input }: TerminationContext): number {
   const absences = input.unjustifiedAbsences ?? 0;
   return ENTITLEMENT_BY_ABSENCES.find((row) => absences <= row.maximumAbsences)?.days ?? 0;
+}
+
+/** The first day after the last completed year. */
+function getPeriodStart({ input, facts }: TerminationContext): IsoDate {
+  return addYears(input.hireDate, facts.completedYears);
 }
 
 function listAbsenceLaws(entitledDays: number | undefined): LegalReferenceId[] {
@@ -73,9 +78,9 @@ function calculateOverdueVacation({
 function calculateProportionalVacation(
   context: TerminationContext,
 ): ItemOf<'proportionalVacation'> {
-  const { remuneration, completedYears, vacationMonths: count } = context.facts;
+  const { remuneration, vacationMonths: count } = context.facts;
   const entitledDays = getEntitledDays(context);
-  const periodStart = addYears(context.input.hireDate, completedYears);
+  const periodStart = getPeriodStart(context);
   const twelfths = { count, periodStartMonth: getMonth(periodStart), offset: 0 };
   return createItem(
     'proportionalVacation',
@@ -88,7 +93,7 @@ function calculateProportionalVacation(
 
 /** CLT art. 487 §1. Absences do not reduce the months projected into the next period. */
 function calculateVacationOnNotice(context: TerminationContext): ItemOf<'vacationOnNotice'> {
-  const { facts, input } = context;
+  const { facts } = context;
   const { remuneration, projectedEnd, vacationMonths, vacationMonthsOnNotice: count } = facts;
   const entitledDays = getEntitledDays(context);
   const monthsLeftInPeriod = facts.completesVacationPeriod ? 0 : monthsInYear - vacationMonths;
@@ -96,7 +101,8 @@ function calculateVacationOnNotice(context: TerminationContext): ItemOf<'vacatio
   const nextPeriodMonths = count - currentPeriodMonths;
   const monthDayProduct =
     currentPeriodMonths * entitledDays + nextPeriodMonths * FULL_VACATION_DAYS;
-  const twelfths = { count, periodStartMonth: getMonth(input.hireDate), offset: vacationMonths };
+  const periodStartMonth = getMonth(getPeriodStart(context));
+  const twelfths = { count, periodStartMonth, offset: vacationMonths };
   return createItem(
     'vacationOnNotice',
     'earning',

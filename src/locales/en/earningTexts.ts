@@ -70,7 +70,7 @@ export const earningTexts: Translation<typeof portuguese> = {
     rationale:
       'You earn 1/12 of a vacation for each month worked since {{date}}. Months run from your hire day, and 15 days or more left over count as a month.',
     zeroRationale:
-      'The vacation period that starts on {{date}} had not reached 15 days by your last day, so the amount is zero.',
+      'Proportional vacation would count from {{date}}, and its first month needs 15 days of work. Your last day comes before that, so the amount is zero.',
   },
   absences: 'Because of unjustified absences, the period earns {{days}} of vacation instead of 30.',
   vacationOnNotice: {

@@ -37,6 +37,8 @@ export const resultNotices: Translation<typeof portuguese> = {
       'Under an agreement, we count half the notice days as time worked, until {{date}}. Some courts count the whole notice.',
     periodOnEndDate:
       'You complete another year on your last day. That vacation is already in “Accrued vacation”.',
+    periodLost:
+      'You complete another year on your last day, but with more than 32 unexcused absences that year earns no vacation (CLT, art. 130).',
     previousThirteenth:
       'We assume that last year’s 13th salary was paid. If it was not, the employer owes that too.',
     thirteenthPaid:

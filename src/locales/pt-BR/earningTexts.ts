@@ -67,7 +67,7 @@ export const earningTexts = {
     rationale:
       'Você ganha 1/12 das férias por mês de trabalho desde {{date}}. Os meses contam a partir do dia da admissão, e uma sobra de 15 dias ou mais vale um mês.',
     zeroRationale:
-      'O período de férias que começa em {{date}} não chegou a 15 dias até o seu último dia, por isso o valor é zero.',
+      'As férias proporcionais contariam a partir de {{date}}, e o primeiro mês só vale com 15 dias de trabalho. O seu último dia vem antes disso, por isso o valor é zero.',
   },
   absences:
     'Por causa das faltas sem justificativa, o período dá direito a {{days}} de férias, e não a 30.',

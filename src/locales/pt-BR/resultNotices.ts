@@ -34,6 +34,8 @@ export const resultNotices = {
       'No acordo, contamos metade dos dias de aviso como tempo de trabalho, até {{date}}. Há tribunais que contam o aviso inteiro.',
     periodOnEndDate:
       'Você completa mais um ano de empresa no último dia. Essas férias já entraram em “Férias vencidas”.',
+    periodLost:
+      'Você completa mais um ano de empresa no último dia, mas com mais de 32 faltas sem justificativa esse ano não dá férias (CLT, art. 130).',
     previousThirteenth:
       'Consideramos que o 13º do ano passado já foi pago. Se não foi, a empresa deve esse valor também.',
     thirteenthPaid:
