@@ -303,6 +303,7 @@ test.each<[string, CalcInput]>([
   ['mais um ano de empresa', { ...TERMINATION, hireDate: '2025-06-16' }],
   ['deve depositar 8%', { ...TERMINATION, hireDate: '2026-06-06', fgtsBalance: undefined }],
   ['não dá férias', { ...TERMINATION, hireDate: '2025-06-16', unjustifiedAbsences: 33 }],
+  ['cada um dos 6 meses', { ...UNEMPLOYMENT, priorRequests: 2 }],
   ['FGTS foi estimado', { ...TERMINATION, fgtsBalance: undefined }],
   ['até R$ 1.980,38', { ...NET_SALARY, familyAllowanceChildCount: 1 }],
   ['12 dos 18 meses', UNEMPLOYMENT],

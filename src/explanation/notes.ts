@@ -66,7 +66,9 @@ function listUnemploymentNotes({ items }: Breakdown, t: Translator): Note[] {
   if (!benefit) return [];
   const { requiredMonths, qualifyingMonths } = benefit.operands;
   return [
-    t.resultNotices('notes.qualifyingMonths', { requiredMonths, qualifyingMonths }),
+    requiredMonths === qualifyingMonths
+      ? t.resultNotices('notes.consecutiveMonths', { qualifyingMonths })
+      : t.resultNotices('notes.qualifyingMonths', { requiredMonths, qualifyingMonths }),
     t.resultNotices('notes.noOtherIncome'),
     t.resultNotices('notes.requestWindow'),
     t.resultNotices('notes.wholeReal'),

@@ -1,5 +1,7 @@
 import { getAmounts, UNEMPLOYMENT } from '../../../test/support/calcInputs';
+import { addDays } from '../calendar/isoDate';
 import { findItem } from '../items';
+import { LATEST_TABLES } from '../tables/tableLookup';
 import { calculateUnemployment } from './unemployment';
 
 test.each([
@@ -51,5 +53,13 @@ test('an ineligible reason gives only the reason', () => {
       id: 'unemploymentEligibility',
       operands: { status: 'ineligibleReason', reason: 'agreement' },
     },
+  ]);
+});
+
+test('a date after the last period warns, although no newer table has started', () => {
+  const referenceDate = addDays(LATEST_TABLES.validUntil, 1);
+
+  expect(calculateUnemployment({ ...UNEMPLOYMENT, referenceDate }).warnings).toEqual([
+    { code: 'tablesOutdated', validUntil: LATEST_TABLES.validUntil },
   ]);
 });

@@ -17,7 +17,8 @@ export const benefitTexts: Translation<typeof portuguese> = {
     caption: 'Goes to your FGTS account',
     rationale:
       'The employer also deposits FGTS on the last salary, the notice and the 13th salary not yet advanced. It does not come out of your pay and is not in the total.',
-    estimated: 'The last salary is left out here because the estimated balance already covers it.',
+    estimated:
+      'The last salary is left out here because its deposit counts as part of the balance.',
   },
   fgtsFineOnDeposit: {
     rationale:

@@ -10,7 +10,7 @@ export const resultNotices: Translation<typeof portuguese> = {
   },
   warnings: {
     tablesOutdated:
-      'The app’s tables run until {{validUntil}}, and your date is later. We used the latest we have: INSS, tax and benefits may have changed.',
+      'The app’s tables run until {{validUntil}}, and your calculation has a later date. We used the latest we have: INSS, tax and benefits may have changed.',
     belowMinimumWage:
       'The salary entered is below the minimum wage of {{minimumWage}}. That can happen in part-time work; otherwise it is worth checking.',
     probationTooLong:
@@ -51,6 +51,8 @@ export const resultNotices: Translation<typeof portuguese> = {
       'There is no family allowance because it is only for pay of up to {{payLimit}} a month.',
     qualifyingMonths:
       'To be eligible, you must have been paid in at least {{requiredMonths}} of the {{qualifyingMonths}} months before the dismissal.',
+    consecutiveMonths:
+      'To be eligible, you must have been paid in each of the {{qualifyingMonths}} months before the dismissal.',
     noOtherIncome:
       'You must have no other income that supports your family, and no retirement pension.',
     requestWindow: 'The request must be made from day 7 to day 120 after the dismissal.',

@@ -7,7 +7,7 @@ export const resultNotices = {
   },
   warnings: {
     tablesOutdated:
-      'As tabelas do app valem até {{validUntil}}, e a data do seu cálculo vem depois. Usamos as últimas que temos: INSS, imposto e benefícios podem ter mudado.',
+      'As tabelas do app valem até {{validUntil}}, e o seu cálculo tem uma data depois disso. Usamos as últimas que temos: INSS, imposto e benefícios podem ter mudado.',
     belowMinimumWage:
       'O salário informado é menor que o mínimo de {{minimumWage}}. Isso pode acontecer em jornada reduzida; se não é o seu caso, vale conferir.',
     probationTooLong:
@@ -48,6 +48,8 @@ export const resultNotices = {
       'O salário-família não entrou porque só vale para quem ganha até {{payLimit}} por mês.',
     qualifyingMonths:
       'Para ter direito, você precisa ter recebido salário em pelo menos {{requiredMonths}} dos {{qualifyingMonths}} meses antes da dispensa.',
+    consecutiveMonths:
+      'Para ter direito, você precisa ter recebido salário em cada um dos {{qualifyingMonths}} meses antes da dispensa.',
     noOtherIncome:
       'Você não pode ter outra renda que sustente a família, nem receber aposentadoria.',
     requestWindow: 'O pedido deve ser feito do 7º ao 120º dia depois da dispensa.',
