@@ -14,6 +14,7 @@ export const GAIN_TYPES = [
   'thirteenthMonth',
   'vacationMonth',
   'vacationPeriod',
+  'overdueVacation',
 ] as const;
 export type GainType = (typeof GAIN_TYPES)[number];
 
@@ -81,9 +82,8 @@ export function calculateEntitlements(input: TerminationInput, date: IsoDate): E
     },
     vacationPeriod: {
       count: facts.completedYears,
-      pay: sumPay(
-        hasProportionalItems ? ['overdueVacation'] : ['accruedVacation', 'overdueVacation'],
-      ),
+      pay: sumPay(hasProportionalItems ? [] : ['accruedVacation']),
     },
+    overdueVacation: { count: facts.completedYears, pay: sumPay(['overdueVacation']) },
   };
 }

@@ -55,7 +55,7 @@ test('a 13th earned before New Year is not lost', () => {
 
 test('a period completed on the way is not lost, and doubles the older ones', () => {
   expect(listGains({ ...RESIGNATION, hireDate: '2022-07-01', accruedVacationPeriods: 2 })).toEqual([
-    '2026-06-30 vacationPeriod 4000.00',
+    '2026-06-30 overdueVacation 4000.00',
     '2026-07-15 thirteenthMonth 250.00',
     '2026-07-15 vacationMonth 333.33',
   ]);
@@ -65,6 +65,12 @@ test('under just cause, only a whole period is gained', () => {
   expect(listGains({ reason: 'justCause', hireDate: '2025-07-01' })).toEqual([
     '2026-06-30 vacationPeriod 4000.00',
   ]);
+});
+
+test('under just cause, a new period and the doubling of the older one are two gains', () => {
+  expect(
+    listGains({ reason: 'justCause', hireDate: '2024-07-01', accruedVacationPeriods: 1 }),
+  ).toEqual(['2026-06-30 vacationPeriod 4000.00', '2026-06-30 overdueVacation 4000.00']);
 });
 
 test("absences do not reduce the next period's twelfth", () => {

@@ -19,7 +19,12 @@ import {
   type GainType,
 } from './entitlements';
 
-export const GAIN_WINDOW_DAYS = 45;
+const GAIN_WINDOW_DAYS = 45;
+const VACATION_GAIN_TYPES: readonly GainType[] = [
+  'vacationMonth',
+  'vacationPeriod',
+  'overdueVacation',
+];
 
 export interface Gain {
   type: GainType;
@@ -50,8 +55,7 @@ function listGains(before: Entitlements, after: Entitlements): Gain[] {
   return GAIN_TYPES.flatMap((type) => {
     const pay = subtractDownToZero(after[type].pay, before[type].pay);
     if (after[type].count <= before[type].count || isZeroMoney(pay)) return [];
-    const isVacation = type === 'vacationMonth' || type === 'vacationPeriod';
-    const amount = isVacation ? addMoney(pay, calculateOneThird(pay)) : pay;
+    const amount = VACATION_GAIN_TYPES.includes(type) ? addMoney(pay, calculateOneThird(pay)) : pay;
     return [{ type, amount: toDecimalString(amount) }];
   });
 }

@@ -42,6 +42,7 @@ export const planning: Translation<typeof portuguese> = {
       thirteenthMonth: '1/12 more of the 13th',
       vacationMonth: '1/12 more vacation, with its 1/3',
       vacationPeriod: 'One more vacation period, with its 1/3',
+      overdueVacation: 'Untaken vacation becomes due in double, with its 1/3',
     },
   },
 };

@@ -38,6 +38,7 @@ export const planning = {
       thirteenthMonth: 'Mais 1/12 de 13º',
       vacationMonth: 'Mais 1/12 de férias, com 1/3',
       vacationPeriod: 'Mais um período de férias, com 1/3',
+      overdueVacation: 'Férias não tiradas passam a valer em dobro, com 1/3',
     },
   },
 } as const;
