@@ -44,7 +44,6 @@ export {
   getTables,
   getTablesByVersion,
   LATEST_TABLE_VERSION,
-  LATEST_TABLES,
 } from './tables/tableLookup';
 export type * from './tables/taxTables';
 export { MAXIMUM_WAIVED_TAX } from './taxes/incomeTax';

@@ -8,7 +8,7 @@ import { getEffectiveReason, isNoticePaid, REASON_RULES } from '../termination/r
 import { INTEGER_RANGES, MAXIMUM_AMOUNT } from '../validation/ranges';
 import { assertValidInput } from '../validation/validateInput';
 
-export const WAYS_TO_LEAVE = ['withoutCause', 'agreement', 'resignation'] as const;
+const WAYS_TO_LEAVE = ['withoutCause', 'agreement', 'resignation'] as const;
 
 export interface WayToLeave {
   reason: (typeof WAYS_TO_LEAVE)[number];
