@@ -10,8 +10,9 @@ const UNITS_PER_CENTAVO = bigInt(10 ** (DECIMAL_PLACES - CENTAVO_PLACES));
 const DECIMAL_PATTERN = /^-?\d+(\.\d+)?$/;
 
 /** The units that the last digit is worth, by the number of decimal places written. */
-const UNITS_BY_PLACE_COUNT = Array.from({ length: DECIMAL_PLACES + 1 }, (_, placeCount) =>
-  bigInt(10 ** (DECIMAL_PLACES - placeCount)),
+const UNITS_BY_PLACE_COUNT = Array.from(
+  { length: DECIMAL_PLACES + 1 },
+  (_, placeCount) => 10 ** (DECIMAL_PLACES - placeCount),
 );
 
 /** The key is not exported, so only this module can create or read a `Money`. */
@@ -24,7 +25,7 @@ export interface Money {
 
 export const ZERO_MONEY: Money = { [UNITS]: bigInt.zero };
 
-/** Most optional items are zero, so the conversions and the division skip that value. */
+/** Most optional items are zero, so the conversions, addition and division skip that value. */
 export const ZERO_AMOUNT: DecimalString = '0.00';
 
 function parseUnits(text: DecimalString): BigInteger {
@@ -35,10 +36,8 @@ function parseUnits(text: DecimalString): BigInteger {
     throw new RangeError('`text` must be a decimal string such as "3000.00", with up to 8 places.');
   }
   // big-integer converts a safe integer much faster than a string.
-  const integer = Number(digits);
-  return (Number.isSafeInteger(integer) ? bigInt(integer) : bigInt(digits)).multiply(
-    lastDigitUnits,
-  );
+  const units = Number(digits) * lastDigitUnits;
+  return Number.isSafeInteger(units) ? bigInt(units) : bigInt(digits).multiply(lastDigitUnits);
 }
 
 /** Rounds `units ÷ divisor` to centavos; a half centavo rounds away from zero. */
@@ -70,6 +69,8 @@ export function toDecimalString(amount: Money): DecimalString {
 }
 
 export function addMoney(left: Money, right: Money): Money {
+  if (left === ZERO_MONEY) return right;
+  if (right === ZERO_MONEY) return left;
   return { [UNITS]: left[UNITS].add(right[UNITS]) };
 }
 
