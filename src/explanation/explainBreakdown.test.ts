@@ -278,6 +278,12 @@ describe('next steps', () => {
 
     expect(getNextStep(input, 'fgts')?.description).toContain('não há saque agora');
   });
+
+  test('a payment after the deadline is called late', () => {
+    expect(
+      getNextStep({ ...TERMINATION, paymentDate: '2026-06-26' }, 'payment')?.description,
+    ).toContain('passa deste prazo');
+  });
 });
 
 describe('input summary', () => {

@@ -9,11 +9,15 @@ import { formatDate, formatMoney } from './format';
 import { createLegalLinks } from './legalLinks';
 import type { Translator } from './translator';
 
-function createPaymentStep({ deadlines, facts }: TerminationBreakdown, t: Translator): NextStep {
+function createPaymentStep(
+  { deadlines, facts, items }: TerminationBreakdown,
+  t: Translator,
+): NextStep {
+  const key = findItem(items, 'latePaymentFine') ? 'latePayment' : 'payment';
   return {
     id: 'payment',
     title: t.nextSteps('until', { date: formatDate(deadlines.payment) }),
-    description: t.nextSteps('payment', { fine: formatMoney(facts.remuneration.total) }),
+    description: t.nextSteps(key, { fine: formatMoney(facts.remuneration.total) }),
     date: deadlines.payment,
     legalLinks: createLegalLinks(['clt:477:6', 'clt:477:8'], t),
   };

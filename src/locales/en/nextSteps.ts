@@ -5,6 +5,8 @@ export const nextSteps: Translation<typeof portuguese> = {
   until: 'By {{date}}',
   payment:
     'Deadline for the employer to pay and hand over the documents. If it is late, it owes you a fine of {{fine}}.',
+  latePayment:
+    'The payment date that you entered is past this deadline. Unless you caused the delay, the employer owes a fine of {{fine}}.',
   fgts: {
     title: 'FGTS',
     available:

@@ -2,6 +2,8 @@ export const nextSteps = {
   until: 'Até {{date}}',
   payment:
     'Prazo para a empresa pagar e entregar os documentos. Se atrasar, ela deve a você uma multa de {{fine}}.',
+  latePayment:
+    'A data de pagamento que você informou passa deste prazo. Se o atraso não foi causado por você, a empresa deve uma multa de {{fine}}.',
   fgts: {
     title: 'FGTS',
     available:
