@@ -24,7 +24,10 @@ function createPaymentStep(
 }
 
 /** A withdrawal can be allowed and still have no item: its estimated amount is zero. */
-function getNoWithdrawalKey({ facts }: TerminationBreakdown, input: TerminationInput) {
+function getNoWithdrawalKey(
+  { facts }: TerminationBreakdown,
+  input: TerminationInput,
+): 'fgts.unknownAmount' | 'fgts.unavailable' {
   const isAllowed = REASON_RULES[facts.effectiveReason].withdrawalPercent > 0;
   return isAllowed && !input.hasBirthdayWithdrawal ? 'fgts.unknownAmount' : 'fgts.unavailable';
 }

@@ -3,10 +3,10 @@ import {
   addDays,
   calculateBreakdown,
   findItem,
-  LATEST_TABLES,
   type TerminationInput,
   type TerminationReason,
 } from '..';
+import { LATEST_TABLES } from '../tables/tableLookup';
 
 type Overrides = Partial<TerminationInput>;
 
