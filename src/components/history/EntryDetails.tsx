@@ -35,7 +35,11 @@ export function EntryDetails({ entry }: { entry: HistoryEntry }): ReactElement {
           <AppText variant="bodySmall" color="secondaryText" style={styles.caption}>
             {t(`common:calculators.${type}.title`)} · {dateText}
           </AppText>
-          <AppText variant="titleSmall" maxFontSizeMultiplier={AMOUNT_MAX_FONT_SCALE}>
+          <AppText
+            variant="titleSmall"
+            maxFontSizeMultiplier={AMOUNT_MAX_FONT_SCALE}
+            style={styles.amount}
+          >
             {formatMoney(net)}
           </AppText>
         </View>
@@ -65,5 +69,6 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
   },
   caption: { flexShrink: 1 },
+  amount: { flexShrink: 0 },
   checks: { marginTop: SPACING.xs },
 });

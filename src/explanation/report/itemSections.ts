@@ -43,6 +43,8 @@ export function renderStatement(
     </thead>
     <tbody>
       ${rows}
+    </tbody>
+    <tbody class="block">
       <tr class="total">
         <td>${t('statement.totals')}</td>
         <td class="amount">${formatMoney(result.gross)}</td>
