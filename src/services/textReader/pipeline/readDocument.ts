@@ -1,4 +1,4 @@
-import { MAX_FILE_BYTES, MAX_IMAGE_PIXELS } from '../limits';
+import { MAX_IMAGE_PIXELS } from '../limits';
 import { ReadError } from '../textReader';
 import { parseFileHeader } from './file/fileHeader';
 import { decodeImage } from './image/decodeImage';
@@ -12,7 +12,6 @@ export async function readDocument(
   bytes: Uint8Array<ArrayBuffer>,
   onProgress: (fraction: number) => void,
 ): Promise<string[]> {
-  if (bytes.length > MAX_FILE_BYTES) throw new ReadError('fileTooLarge');
   const header = parseFileHeader(bytes);
   if (header.type === 'pdf') return formatLines(await readPdf(bytes, onProgress));
 

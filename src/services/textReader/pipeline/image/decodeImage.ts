@@ -9,7 +9,8 @@ export async function decodeImage(bytes: Uint8Array<ArrayBuffer>): Promise<Raste
   });
   const scale = OCR_LONG_SIDE / Math.max(bitmap.width, bitmap.height);
   return rasterize(bitmap.width * scale, bitmap.height * scale, (context) => {
-    context.imageSmoothingQuality = 'high';
+    // Bilinear sampling is much faster, and as good, for a slight reduction.
+    context.imageSmoothingQuality = scale > 0.6 && scale <= 1 ? 'low' : 'high';
     context.drawImage(bitmap, 0, 0, context.canvas.width, context.canvas.height);
     bitmap.close();
   });

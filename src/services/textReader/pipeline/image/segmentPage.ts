@@ -9,7 +9,6 @@ import { fillBoxes, findRules } from './rules';
 export interface SegmentedPage {
   /** The ink density with the rules erased. */
   density: Raster;
-  textHeight: number;
   textBoxes: Box[];
   rules: Rules;
 }
@@ -80,5 +79,5 @@ export function segmentPage(rectified: Raster): SegmentedPage {
     fillBoxes(raster, [...darkRules.horizontal, ...darkRules.vertical], RULE_MARGIN_PIXELS, 0);
     fillBoxes(raster, [...faintRules.horizontal, ...faintRules.vertical], 0, 0);
   }
-  return { density, textHeight, rules, textBoxes: findTextBoxes(mask, rules, textHeight) };
+  return { density, rules, textBoxes: findTextBoxes(mask, rules, textHeight) };
 }

@@ -14,6 +14,14 @@ export interface LineStyle {
   blackPoint: number;
 }
 
+export const TEXT_STYLE: LineStyle = {
+  marginAbove: 0.2,
+  marginBelow: 0.35,
+  stretch: 1.1,
+  whitePoint: 0.03,
+  blackPoint: 0.9,
+};
+
 /** The input height of the model, in pixels. */
 const LINE_HEIGHT = 48;
 /** In box heights. The model reads a wider margin as punctuation. */

@@ -1,52 +1,18 @@
 import { normalizeRecognizedAmount } from '../amounts';
-import { getSum } from '../collections';
-import { type Box, getHeight, getWidth } from '../geometry';
-import { getInkDensity } from '../image/ink';
-import { type Raster, rotateHalfTurn } from '../image/raster';
-import { rectify } from '../image/rectify';
-import { type SegmentedPage, segmentPage } from '../image/segmentPage';
+import type { Box } from '../geometry';
+import type { Raster } from '../image/raster';
 import type { Page } from '../page';
 import { isUnreadableAmount } from '../valueColumns';
-import { cropLine, type LineStyle } from './lineImage';
-import { readAmount, readText, type Reread } from './reread';
+import { cropLine, TEXT_STYLE } from './lineImage';
+import { preparePage } from './preparePage';
 import type { Reading, RecognizeLine } from './recognizer';
+import { readAmount, readText, type Reread } from './reread';
 
-const TEXT_STYLE: LineStyle = {
-  marginAbove: 0.2,
-  marginBelow: 0.35,
-  stretch: 1.1,
-  whitePoint: 0.03,
-  blackPoint: 0.9,
-};
-const ORIENTATION_SAMPLE_COUNT = 6;
-/** Long enough to hold a word or two, short enough to read quickly. */
-const ORIENTATION_SAMPLE_ASPECT_RATIO = 9;
-/** The share of a page's progress that the first reading of its text takes. */
-const FIRST_PASS_SHARE = 0.8;
-
-async function isUpsideDown(page: SegmentedPage, recognizeLine: RecognizeLine): Promise<boolean> {
-  const getDeviation = (box: Box): number =>
-    Math.abs(getWidth(box) / getHeight(box) - ORIENTATION_SAMPLE_ASPECT_RATIO);
-  const boxes = [...page.textBoxes]
-    .sort((first, second) => getDeviation(first) - getDeviation(second))
-    .slice(0, ORIENTATION_SAMPLE_COUNT);
-  const style = { ...TEXT_STYLE, marginBelow: TEXT_STYLE.marginAbove };
-  const lines = boxes.map((box) => cropLine(page.density, box, style));
-  const getConfidence = async (samples: Raster[]): Promise<number> => {
-    const readings = await Promise.all(samples.map((line) => recognizeLine(line)));
-    return getSum(readings.map((reading) => reading.confidence));
-  };
-  return (await getConfidence(lines.map(rotateHalfTurn))) > (await getConfidence(lines));
-}
-
-async function segmentUpright(
-  brightness: Raster,
-  recognizeLine: RecognizeLine,
-): Promise<SegmentedPage> {
-  const rectified = rectify(getInkDensity(brightness));
-  const page = segmentPage(rectified);
-  return (await isUpsideDown(page, recognizeLine)) ? segmentPage(rotateHalfTurn(rectified)) : page;
-}
+// The completed fraction of a page at the end of each step.
+const PREPARED_FRACTION = 0.25;
+const FIRST_PASS_FRACTION = 0.85;
+/** Several times what a form holds. A photo of anything else can yield thousands of boxes. */
+const MAX_BOX_COUNT = 800;
 
 /** Reads a photo or scan of one page. `onProgress` receives the completed fraction of the page. */
 export async function recognizePage(
@@ -54,25 +20,41 @@ export async function recognizePage(
   recognizeLine: RecognizeLine,
   onProgress: (fraction: number) => void,
 ): Promise<Page> {
-  const { density, textBoxes, rules } = await segmentUpright(brightness, recognizeLine);
-  let completedCount = 0;
-  const readings = await Promise.all(
-    textBoxes.map(async (box): Promise<Box & Reading> => {
-      const reading = await recognizeLine(cropLine(density, box, TEXT_STYLE));
-      onProgress((FIRST_PASS_SHARE * ++completedCount) / textBoxes.length);
-      return { ...box, ...reading };
+  /** Maps `items` concurrently, with progress going from `start` to `end`. */
+  function mapWithProgress<Item, Result>(
+    items: Item[],
+    [start, end]: [number, number],
+    map: (item: Item) => Promise<Result>,
+  ): Promise<Result[]> {
+    let completedCount = 0;
+    return Promise.all(
+      items.map(async (item) => {
+        const result = await map(item);
+        onProgress(start + ((end - start) * ++completedCount) / items.length);
+        return result;
+      }),
+    );
+  }
+
+  const { density, textBoxes, rules } = await preparePage(brightness, recognizeLine);
+  const readings = await mapWithProgress(
+    textBoxes.slice(0, MAX_BOX_COUNT),
+    [PREPARED_FRACTION, FIRST_PASS_FRACTION],
+    async (box): Promise<Box & Reading> => ({
+      ...box,
+      ...(await recognizeLine(cropLine(density, box, TEXT_STYLE))),
     }),
   );
-  const fragments = await Promise.all(
-    readings.map(async (reading) => {
-      const reread: Reread = (style, allowedCharacters) =>
-        recognizeLine(cropLine(density, reading, style), allowedCharacters);
-      if (!normalizeRecognizedAmount(reading.text) && !isUnreadableAmount(reading, readings)) {
-        return { ...reading, ...(await readText(reading, reread)) };
-      }
-      const amount = await readAmount(reading, reread);
-      return { ...reading, text: amount ?? reading.text };
-    }),
-  );
+  const fragments = await mapWithProgress(readings, [FIRST_PASS_FRACTION, 1], async (reading) => {
+    const reread: Reread = (style, allowedCharacters) =>
+      recognizeLine(cropLine(density, reading, style), allowedCharacters);
+    const isAmount =
+      normalizeRecognizedAmount(reading.text) !== undefined ||
+      isUnreadableAmount(reading, readings);
+    const text = isAmount
+      ? await readAmount(reading, reread)
+      : (await readText(reading, reread)).text;
+    return { ...reading, text: text ?? reading.text };
+  });
   return { fragments: fragments.filter(({ text }) => text !== ''), rules };
 }

@@ -14,7 +14,7 @@ export interface Reading {
 export type RecognizeLine = (line: Raster, allowedCharacters?: string) => Promise<Reading>;
 
 /** Each worker holds its own engine and model, so memory limits their number. */
-const MAX_WORKER_COUNT = 3;
+const MAX_WORKER_COUNT = 2;
 
 /**
  * Resolves as soon as the workers are starting, so that the caller can prepare the image meanwhile.
