@@ -1,15 +1,8 @@
-import { useLocales } from 'expo-localization';
-import { useStore } from 'zustand';
+import { useTranslation } from 'react-i18next';
 
-import { useStores } from '../contexts/AppContext';
-import { DEFAULT_LANGUAGE, type Language } from '../locales/languages';
+import type { Language } from '../locales/languages';
 
-/** Portuguese, unless the user or the device chooses English. */
+/** The language of the texts on screen. */
 export function useLanguage(): Language {
-  const preference = useStore(useStores().preferences, (state) => state.preferences.language);
-  const [deviceLocale] = useLocales();
-  if (preference !== 'system') {
-    return preference;
-  }
-  return deviceLocale.languageCode === 'en' ? 'en' : DEFAULT_LANGUAGE;
+  return useTranslation().i18n.language as Language;
 }

@@ -4,15 +4,14 @@ import { Nunito_700Bold } from '@expo-google-fonts/nunito/700Bold';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect, useLayoutEffect } from 'react';
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { FONT_FAMILY } from '../constants/typography';
 import { useStores } from '../contexts/AppContext';
-import { i18n } from '../locales/i18n';
 import { useEntitlementRefresh } from './useEntitlementRefresh';
 import { useHistoryPreload } from './useHistoryPreload';
-import { useLanguage } from './useLanguage';
+import { useLanguageSelection } from './useLanguageSelection';
 
 const FONT_ASSETS = {
   [FONT_FAMILY.regular]: Nunito_400Regular,
@@ -27,19 +26,15 @@ export function useStartup(): boolean {
   const arePreferencesLoaded = useStore(preferences, (state) => state.isLoaded);
   const isEntitlementLoaded = useEntitlementRefresh();
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
-  const language = useLanguage();
   const isReady =
     arePreferencesLoaded && isEntitlementLoaded && (areFontsLoaded || fontError !== null);
 
+  useLanguageSelection();
   useHistoryPreload();
 
   useEffect(() => {
     void preferences.getState().load();
   }, [preferences]);
-
-  useLayoutEffect(() => {
-    void i18n.changeLanguage(language);
-  }, [language]);
 
   useEffect(() => {
     if (isReady) {

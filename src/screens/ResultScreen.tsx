@@ -2,27 +2,22 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StackedBar } from '../components/charts/StackedBar';
-import { CheckDocumentButton } from '../components/documents/CheckDocumentButton';
 import { SavedCheckList } from '../components/documents/SavedCheckList';
-import { SaveButton } from '../components/history/SaveButton';
 import { StoredEntryCard } from '../components/history/StoredEntryCard';
-import { ActionBar } from '../components/layouts/ActionBar';
 import { AppText } from '../components/layouts/AppText';
+import { DeferredContent } from '../components/layouts/DeferredContent';
 import { FlatCard } from '../components/layouts/FlatCard';
 import { Notice } from '../components/layouts/Notice';
 import { ScreenLayout } from '../components/layouts/ScreenLayout';
 import { ScrollContent } from '../components/layouts/ScrollContent';
-import { WrappingRow } from '../components/layouts/WrappingRow';
 import { AppBar } from '../components/navigation/AppBar';
-import { ReportButton } from '../components/report/ReportButton';
-import { UpcomingGains } from '../components/planning/UpcomingGains';
-import { WaysToLeaveRow } from '../components/planning/WaysToLeaveRow';
 import { InputSummary } from '../components/result/InputSummary';
-import { NextStepsTimeline } from '../components/result/NextStepsTimeline';
+import { ResultActions } from '../components/result/ResultActions';
 import { ResultItemSections } from '../components/result/ResultItemSections';
 import { ResultSummary } from '../components/result/ResultSummary';
-import { UnemploymentButton } from '../components/result/UnemploymentButton';
+import { TerminationAdvice } from '../components/result/TerminationAdvice';
 import type { ScreenProps } from '../constants/routes';
+import { isTerminationCalculation } from '../documents';
 import { formatTableVersion } from '../explanation';
 import { useEditCalculation } from '../hooks/useEditCalculation';
 import { useLanguage } from '../hooks/useLanguage';
@@ -41,15 +36,7 @@ export function ResultScreen({ route }: ScreenProps<'Result'>): ReactElement {
           actions={[{ icon: 'pencil-outline', label: t('edit'), onPress: editCalculation }]}
         />
       }
-      footer={
-        <ActionBar>
-          <CheckDocumentButton calculation={calculation} />
-          <WrappingRow minChildWidth={132}>
-            <SaveButton calculation={calculation} />
-            <ReportButton calculation={calculation} />
-          </WrappingRow>
-        </ActionBar>
-      }
+      footer={<ResultActions calculation={calculation} />}
     >
       <ScrollContent>
         {isStored && <StoredEntryCard calculation={calculation} />}
@@ -64,23 +51,14 @@ export function ResultScreen({ route }: ScreenProps<'Result'>): ReactElement {
           </FlatCard>
         )}
         <ResultItemSections type={input.type} items={result.items} />
-        {result.notes.length > 0 && <Notice tone="info" text={result.notes.join('\n\n')} />}
-        {input.type === 'termination' && (
-          <>
-            <WaysToLeaveRow input={input} warnings={result.warnings} />
-            <UpcomingGains input={input} />
-          </>
-        )}
-        {result.nextSteps.length > 0 && (
-          <NextStepsTimeline
-            steps={result.nextSteps}
-            unemploymentAction={<UnemploymentButton calculation={calculation} />}
-          />
-        )}
-        <InputSummary inputs={result.inputSummary} />
-        <AppText variant="bodySmall" color="secondaryText">
-          {t('common:disclaimer')} {formatTableVersion(result.tableVersion, language)}.
-        </AppText>
+        <DeferredContent>
+          {result.notes.length > 0 && <Notice tone="info" text={result.notes.join('\n\n')} />}
+          {isTerminationCalculation(calculation) && <TerminationAdvice calculation={calculation} />}
+          <InputSummary inputs={result.inputSummary} />
+          <AppText variant="bodySmall" color="secondaryText">
+            {t('common:disclaimer')} {formatTableVersion(result.tableVersion, language)}.
+          </AppText>
+        </DeferredContent>
       </ScrollContent>
     </ScreenLayout>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ITEM_KINDS, type CalculatorType } from '../../engine';
 import type { ResultItem } from '../../explanation';
+import { DeferredContent } from '../layouts/DeferredContent';
 import { SectionTitle } from '../layouts/SectionTitle';
 import { RowList } from '../lists/RowList';
 import { ResultItemRow } from './ResultItemRow';
@@ -19,18 +20,20 @@ export function ResultItemSections({ type, items }: ResultItemSectionsProps): Re
     title: kind === 'info' ? t(`${type}.infoSection`) : t(`sections.${kind}`),
     sectionItems: items.filter((item) => item.kind === kind),
   })).filter(({ sectionItems }) => sectionItems.length > 0);
+  const [firstSection, ...otherSections] = sections.map(({ title, sectionItems }) => (
+    <Fragment key={title}>
+      <SectionTitle>{title}</SectionTitle>
+      <RowList>
+        {sectionItems.map((item) => (
+          <ResultItemRow key={item.id} item={item} />
+        ))}
+      </RowList>
+    </Fragment>
+  ));
   return (
     <>
-      {sections.map(({ title, sectionItems }) => (
-        <Fragment key={title}>
-          <SectionTitle>{title}</SectionTitle>
-          <RowList>
-            {sectionItems.map((item) => (
-              <ResultItemRow key={item.id} item={item} />
-            ))}
-          </RowList>
-        </Fragment>
-      ))}
+      {firstSection}
+      <DeferredContent>{otherSections}</DeferredContent>
     </>
   );
 }

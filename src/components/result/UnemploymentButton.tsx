@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/spacing';
+import type { TerminationCalculation } from '../../documents';
 import { createUnemploymentInput, REASON_RULES } from '../../engine';
-import type { Calculation } from '../../explanation';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { ActionButton } from '../layouts/ActionButton';
 
@@ -12,11 +12,10 @@ import { ActionButton } from '../layouts/ActionButton';
 export function UnemploymentButton({
   calculation: { input, breakdown },
 }: {
-  calculation: Calculation;
+  calculation: TerminationCalculation;
 }): ReactElement | null {
   const { t } = useTranslation('result');
   const navigation = useAppNavigation();
-  if (input.type !== 'termination' || breakdown.type !== 'termination') return null;
   if (!REASON_RULES[breakdown.facts.effectiveReason].hasUnemploymentInsurance) return null;
 
   const prefill = createUnemploymentInput(input.endDate, breakdown);
