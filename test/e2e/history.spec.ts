@@ -15,6 +15,17 @@ test('a swipe deletes an entry after confirmation', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'Opções de Saída da loja' })).toBeVisible();
 });
 
+test('an entry still opens after a swipe that is cancelled', async ({ page }) => {
+  await openProHistory(page, FORMAT_ONE_RECORDS);
+  await dragEntryLeft(page, 'Extras de maio');
+  await page.mouse.up();
+  await page.getByRole('button', { name: 'Cancelar' }).click();
+
+  await page.getByRole('button', { name: /^Extras de maio/ }).click();
+
+  await expect(page.getByRole('heading', { name: 'Suas horas extras' })).toBeVisible();
+});
+
 test('the menu renames an entry, which a search then finds', async ({ page }) => {
   await openProHistory(page, FORMAT_ONE_RECORDS);
 

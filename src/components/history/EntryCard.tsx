@@ -32,31 +32,34 @@ export const EntryCard = memo(function EntryCard({
 
   return (
     <SwipeToDelete onDelete={() => requestAction('delete')}>
-      <View style={{ backgroundColor: colors.surface }}>
-        <TouchableRipple
-          role="button"
-          accessibilityActions={EDIT_ACTION_TYPES.map((name) => ({
-            name,
-            label: t(`${name}.action`),
-          }))}
-          onAccessibilityAction={({ nativeEvent }) =>
-            requestAction(
-              EDIT_ACTION_TYPES.find((type) => type === nativeEvent.actionName) ?? 'open',
-            )
-          }
-          onPress={() => requestAction('open')}
-          style={styles.details}
-        >
-          <EntryDetails entry={entry} />
-        </TouchableRipple>
-        <View style={styles.menu}>
-          <EntryMenu
-            entryLabel={entry.label}
-            onRename={() => requestAction('rename')}
-            onDelete={() => requestAction('delete')}
-          />
+      {(isSwiping) => (
+        <View style={{ backgroundColor: colors.surface }}>
+          <TouchableRipple
+            role="button"
+            disabled={isSwiping}
+            accessibilityActions={EDIT_ACTION_TYPES.map((name) => ({
+              name,
+              label: t(`${name}.action`),
+            }))}
+            onAccessibilityAction={({ nativeEvent }) =>
+              requestAction(
+                EDIT_ACTION_TYPES.find((type) => type === nativeEvent.actionName) ?? 'open',
+              )
+            }
+            onPress={() => requestAction('open')}
+            style={styles.details}
+          >
+            <EntryDetails entry={entry} />
+          </TouchableRipple>
+          <View style={styles.menu}>
+            <EntryMenu
+              entryLabel={entry.label}
+              onRename={() => requestAction('rename')}
+              onDelete={() => requestAction('delete')}
+            />
+          </View>
         </View>
-      </View>
+      )}
     </SwipeToDelete>
   );
 });
