@@ -108,14 +108,14 @@ export function findEntries(
   inheritedHeaders: Header[],
 ): { entries: Entry[]; headers: Header[] } {
   const fragments = page.fragments.flatMap((fragment) =>
-    isInLabelCell(fragment, page) ? [fragment] : splitFragment(fragment),
+    isInLabelCell(fragment, page) ? [fragment] : splitFragment(fragment, page.fragments),
   );
   const headerFragments = findHeaderFragments(fragments, page.rules);
   const headers = [...inheritedHeaders, ...headerFragments.map(toHeader)];
   const content = fragments.filter((fragment) => !headerFragments.includes(fragment));
   const amounts = content
     .filter((fragment) => isAmount(fragment) || isUnreadableAmount(fragment, content))
-    .sort((first, second) => first.left - second.left);
+    .sort((first, second) => first.right - second.right);
   const labels = buildLabels(
     content.filter((fragment) => !amounts.includes(fragment) && !MARKER.test(fragment.text)),
     amounts,

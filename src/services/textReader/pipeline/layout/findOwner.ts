@@ -2,7 +2,7 @@ import { findMinimum } from '../collections';
 import { type Box, getCenterY, getOverlapX, getOverlapY } from '../geometry';
 import type { Rules } from '../page';
 import { containsCenter, findClosedCell, findRowCell } from './cells';
-import { isTotalLabel, type Label } from './labels';
+import { isTotalLabel, type Label, startsItem } from './labels';
 
 // Lengths are multiples of the label's line height.
 const MAX_CAPTION_GAP = 2.2;
@@ -20,13 +20,14 @@ function findLabelBeside(labels: Label[], amount: Box, rules: Rules): Label | un
     toLeft.filter((label) => isOnLine(label, amount)),
     (label) => -label.left,
   );
-  // A label of another line counts only when it stands in a column nearer to the amount.
+  const isInUnruledRow = (label: Label): boolean => nearestOnLine ? startsItem(label.text) && isOnLine(label, nearestOnLine) : -getOverlapY(label, amount) < MAX_BASELINE_GAP * label.lineHeight;
+// A label of another line counts only when it stands in a column nearer to the amount.
   const nearer = toLeft
-    .filter((label) => !nearestOnLine || label.left >= nearestOnLine.right)
+    .filter((label) => !nearestOnLine || getOverlapX(label, nearestOnLine) <= 0 && label.left > nearestOnLine.left)
     .filter((label) =>
       row
         ? row.top < getCenterY(label) && getCenterY(label) < row.bottom
-        : !nearestOnLine && -getOverlapY(label, amount) < MAX_BASELINE_GAP * label.lineHeight,
+        : isInUnruledRow(label),
     );
   const nearestColumn = findMinimum(nearer, (label) => -label.left);
   if (!nearestColumn) return nearestOnLine;

@@ -93,7 +93,11 @@ describe('an unruled statement', () => {
     expect(lines).toEqual(['PROVENTOS', 'Saldo 1.500,00', 'DESCONTOS', 'Vale 50,00']);
   });
 
-  it('removes dot leaders', () => {
+  it('splits a value from the label that follows it closely', () => {
+expect(formatDrawings('51 Comissões    100,00 57 Gorjetas    20,00')).toEqual(['51 Comissões 100,00', '57 Gorjetas 20,00']);
+});
+
+it('removes dot leaders', () => {
     expect(formatDrawings('Saldo de salário..........1.500,00')).toEqual([
       'Saldo de salário 1.500,00',
     ]);

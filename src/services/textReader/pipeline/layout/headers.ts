@@ -21,9 +21,9 @@ const ROLE_PATTERNS: [HeaderRole, RegExp][] = [
     /^(?:ref|refer|referencia|qtde?|quant|quantidade|base|aliquota|indice|qtde?\/ref)$/,
   ],
   ['value', /^(?:valor|valores|vlr|importancia)$/],
-  ['label', /^(?:rubricas?|cod|codigo|descricao|discriminacao|eventos?|historico|verba|tipo)$/],
+  ['label', /^(?:rubricas?|cod|codigo|descricao|discriminacao|eventos?|historico|verba|tipo|campo)$/],
 ];
-const FILLER_WORD = /^(?:d[aeo]s?|em|rs|rescisori[ao]s|rescisao|calculo|legais|[^0-9]|\d)$/;
+const FILLER_WORD = /^(?:d[aeo]s?|em|rs|rescisorias|rescisao|calculo|legais|[^0-9]|\d)$/;
 
 /** In line heights: how far from its header a differently aligned value may stand. */
 const MAX_HEADER_OFFSET = 3;

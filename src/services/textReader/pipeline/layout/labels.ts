@@ -26,6 +26,7 @@ export interface Label extends Fragment {
 // Lengths are multiples of the line height.
 const MAX_WORD_GAP = 2.6;
 const MAX_CODE_GAP = 14;
+const MAX_CENTERED_CODE_GAP = 8;
 const MAX_LINE_GAP = 1.1;
 const MAX_GAP_IN_CELL = 2;
 
@@ -36,9 +37,12 @@ const LEADING_CODE =
 const TOTAL =
   /^(?:total|totais|soma|(?:valor )?(?:rescisorio )?liquido(?! de \S*faltas)|(?:valor|saldo) a (?:receber|pagar))\b/;
 
+/** The first line of a net total whose "líquido" wraps. */
+const TOTAL_PREFIX = /^valor rescisorio$/;
+
 export const isTotalLabel = (text: string): boolean =>
   !text.startsWith('(') && TOTAL.test(normalizeLabel(text));
-const startsItem = (text: string): boolean => LEADING_CODE.test(text) || isTotalLabel(text);
+export const startsItem = (text: string): boolean => LEADING_CODE.test(text) || isTotalLabel(text);
 
 /** Joins a code with the label in the next column, and the parts of a widely spaced label. */
 function joinAlongLines(fragments: Fragment[], rules: Rules): Fragment[] {
@@ -49,6 +53,16 @@ function joinAlongLines(fragments: Fragment[], rules: Rules): Fragment[] {
     if (followsCode && !LEADING_CODE.test(fragment.text)) return gap < MAX_CODE_GAP;
     return gap < MAX_WORD_GAP && !hasVerticalRuleBetween(rules, run, fragment);
   }).map(({ items, ...box }) => ({ ...box, text: items.map(({ text }) => text).join(' ') }));
+}
+
+/** Gives a wrapped label the code that its own column centers between the label's lines. */
+function attachCodes(labels: Label[]): Label[] {
+  const codes = labels.filter(({ text }) => CODE.test(text));
+  return labels.filter((label) => !codes.includes(label)).map((label) => {
+    const code = codes.find((candidate) =>
+      containsCenter({ ...label, left: label.left - MAX_CENTERED_CODE_GAP * label.lineHeight, right: label.left }, candidate));
+    return code && !startsItem(label.text) ? { ...label, text: `${code.text} ${label.text}` } : label;
+  });
 }
 
 /** Joins text fragments into labels. `amounts` tell a wrapped line from the next row. */
@@ -85,7 +99,8 @@ export function buildLabels(fragments: Fragment[], amounts: Box[], rules: Rules)
       getOverlapX(label, line) > 0 &&
       -getOverlapY(label, line) < MAX_LINE_GAP * label.lineHeight &&
       !hasHorizontalRuleBetween(rules, label, line);
-    if (!isAdjacent || startsItem(line.text)) return false;
+    if (!isAdjacent) return false;
+if (startsItem(line.text)) return TOTAL_PREFIX.test(normalizeLabel(label.text));
     const lineAmount = findOwnAmount(line);
     const labelAmount = findOwnAmount(label);
     if (!lineAmount || lineAmount === labelAmount) return true;
@@ -106,5 +121,5 @@ export function buildLabels(fragments: Fragment[], amounts: Box[], rules: Rules)
       labels.push({ ...line, lineHeight: getHeight(line) });
     }
   }
-  return labels;
+  return attachCodes(labels);
 }

@@ -24,6 +24,10 @@ it('drops the overprint of simulated bold', () => {
   expect(joinTexts([createTextWord('TOTAL', 0), createTextWord('TOTAL', 0.5)])).toEqual(['TOTAL']);
 });
 
+it('takes a bar character for a rule', () => {
+expect(joinTexts([createTextWord('INSS', 0), createTextWord('|', 40), createTextWord('9,00', 50)])).toEqual(['INSS', '9,00']);
+});
+
 it('keeps apart the words on either side of a rule', () => {
   const words = [createTextWord('0,00', 0), createTextWord('101', 45)];
   expect(joinTexts(words, [createBox(42, 0, 1, 16)])).toEqual(['0,00', '101']);

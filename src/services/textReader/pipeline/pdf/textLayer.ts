@@ -38,7 +38,7 @@ function splitIntoWords(item: TextItem, viewport: PageViewport): Fragment[] {
   const [left = 0, baseline = 0] = viewport.convertToViewportPoint(x, y);
   const fontSize = Math.hypot(skewX, scaleY) * viewport.scale;
   const characterWidth = (item.width * viewport.scale) / item.str.length;
-  return [...item.str.matchAll(/\S+/g)].map(({ 0: text, index }) => ({
+  return [...item.str.matchAll(/[|│]|[^\s|│]+/g)].map(({ 0: text, index }) => ({
     text,
     left: left + index * characterWidth,
     right: left + (index + text.length) * characterWidth,
