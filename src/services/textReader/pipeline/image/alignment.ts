@@ -1,4 +1,4 @@
-/** Coordinates centered on the image, whose long side runs from -1 to 1. */
+/** Coordinates centered on the image; the long side of a whole page runs from -1 to 1. */
 export interface Points {
   xs: Float32Array;
   ys: Float32Array;

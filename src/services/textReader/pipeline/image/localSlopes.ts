@@ -12,8 +12,8 @@ export interface LocalSlope {
 const TILE_SIZE = 0.18;
 const MIN_POINT_COUNT = 40;
 const BIN_WIDTH = 0.0015;
-/** From -0.12 to 0.12. */
-const CANDIDATE_SLOPES = Array.from({ length: 41 }, (_, index) => (index - 20) * 0.006);
+/** From -0.16 to 0.16. */
+const CANDIDATE_SLOPES = Array.from({ length: 55 }, (_, index) => (index - 27) * 0.006);
 /** Neighboring candidates vote together, which smooths the noise of a sparse histogram. */
 const SMOOTHING_RADIUS = 2;
 

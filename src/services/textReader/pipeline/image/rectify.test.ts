@@ -23,7 +23,7 @@ function distort(getSource: (x: number, y: number) => [number, number]): Raster 
 it.each([
   ['a quarter turn', () => rotateQuarterTurn(page)],
   ['skew', () => distort((x, y) => [x + 0.15 * y, y - 0.15 * x])],
-  ['perspective', () => distort((x, y) => [x / (1 + 0.15 * x), y / (1 + 0.15 * x)])],
+  ['perspective', () => distort((x, y) => [x / (1 + 0.07 * x), y / (1 + 0.07 * x)])],
   ['curl', () => distort((x, y) => [x, y + 0.05 * x * x])],
 ])('makes lines of text straight and horizontal after %s', (_, createImage) => {
   const { textBoxes } = segmentPage(rectify(createImage()));

@@ -1,5 +1,6 @@
 import { type Box, getHeight, getWidth } from '../geometry';
 import { type Points, thinPoints } from './alignment';
+import { OCR_LONG_SIDE } from './canvas';
 import { findComponents, isGlyphLike } from './components';
 import { type Curl, estimateCurl } from './curl';
 import { getInkMask } from './ink';
@@ -7,11 +8,17 @@ import { createRaster, type Raster, rotateQuarterTurn, samplePixel } from './ras
 import { isTextVertical } from './textDirection';
 import { findVanishingPoint, type VanishingPoint } from './vanishingPoint';
 
+/** Pixels per unit of the centered coordinates. */
+const UNIT_LENGTH = OCR_LONG_SIDE / 2;
 /** The tangent of 35°. */
 const MAX_ROW_SLOPE = 0.7;
 /** How far columns may lean from perpendicular to the rows. */
 const MAX_COLUMN_SHEAR = 0.2;
 const MAX_POINT_COUNT = 20_000;
+// Irrational steps that spread the points inside their pixels. Otherwise the pixel grid itself would
+// score as a family of lines.
+const DITHER_X = Math.SQRT2;
+const DITHER_Y = (1 + Math.sqrt(5)) / 2;
 const MAX_OUTPUT_PIXELS = 8_000_000;
 /** In centered coordinates. */
 const MARGIN = 0.03;
@@ -23,16 +30,13 @@ interface Perspective {
   columns: VanishingPoint;
 }
 
-const getUnitLength = (raster: Raster): number => Math.max(raster.width, raster.height) / 2;
-
 function sampleInkPoints(mask: Raster): Points {
   const { width, height, data } = mask;
-  const unitLength = getUnitLength(mask);
   const xs: number[] = [];
   const ys: number[] = [];
   for (let index = data.indexOf(1); index >= 0; index = data.indexOf(1, index + 1)) {
-    xs.push(((index % width) - width / 2) / unitLength);
-    ys.push((Math.floor(index / width) - height / 2) / unitLength);
+    xs.push(((index % width) + ((xs.length * DITHER_X) % 1) - width / 2) / UNIT_LENGTH);
+    ys.push((Math.floor(index / width) + ((ys.length * DITHER_Y) % 1) - height / 2) / UNIT_LENGTH);
   }
   return thinPoints({ xs: new Float32Array(xs), ys: new Float32Array(ys) }, MAX_POINT_COUNT);
 }
@@ -66,9 +70,8 @@ function getBounds({ xs, ys }: Points): Box {
 }
 
 function warp(source: Raster, { rows, columns }: Perspective, curl: Curl, bounds: Box): Raster {
-  const unitLength = getUnitLength(source);
   const scale = Math.min(
-    unitLength * Math.hypot(1, rows.slope),
+    UNIT_LENGTH * Math.hypot(1, rows.slope),
     Math.sqrt(MAX_OUTPUT_PIXELS / (getWidth(bounds) * getHeight(bounds))),
   );
   const output = createRaster(
@@ -81,7 +84,7 @@ function warp(source: Raster, { rows, columns }: Perspective, curl: Curl, bounds
     for (let column = 0; column < output.width; column++) {
       const u = bounds.left + column / scale;
       if (column % CURL_STRIDE === 0) v = straightV + curl(u, straightV);
-      const zoom = unitLength / (1 - rows.convergence * u - columns.convergence * v);
+      const zoom = UNIT_LENGTH / (1 - rows.convergence * u - columns.convergence * v);
       output.data[row * output.width + column] = samplePixel(
         source,
         (u + columns.slope * v) * zoom + source.width / 2,

@@ -12,29 +12,38 @@ const MIN_LINE_OVERLAP = 0.3;
 const isOnLine = (label: Label, amount: Box): boolean =>
   getOverlapY(label, amount) > MIN_LINE_OVERLAP * label.lineHeight;
 
+/** Of the rightmost column of `labels`, the label that is most level with `amount`. */
+function findNearest(labels: Label[], amount: Box): Label | undefined {
+  const rightmost = findMinimum(labels, (label) => -label.left);
+  return findMinimum(
+    labels.filter((label) => rightmost && getOverlapX(label, rightmost) > 0),
+    (label) => Math.abs(getCenterY(label) - getCenterY(amount)),
+  );
+}
+
 /** The nearest label to the left: on the amount's line, or else within the same ruled row. */
 function findLabelBeside(labels: Label[], amount: Box, rules: Rules): Label | undefined {
   const row = findRowCell(rules, amount);
   const toLeft = labels.filter((label) => label.left < amount.left);
-  const nearestOnLine = findMinimum(
+  const nearestOnLine = findNearest(
     toLeft.filter((label) => isOnLine(label, amount)),
-    (label) => -label.left,
+    amount,
   );
-  const isInUnruledRow = (label: Label): boolean => nearestOnLine ? startsItem(label.text) && isOnLine(label, nearestOnLine) : -getOverlapY(label, amount) < MAX_BASELINE_GAP * label.lineHeight;
-// A label of another line counts only when it stands in a column nearer to the amount.
+  const isInUnruledRow = (label: Label): boolean =>
+    nearestOnLine
+      ? startsItem(label.text) && isOnLine(label, nearestOnLine)
+      : -getOverlapY(label, amount) < MAX_BASELINE_GAP * label.lineHeight;
+  // A label of another line counts only when it stands in a column nearer to the amount.
   const nearer = toLeft
-    .filter((label) => !nearestOnLine || getOverlapX(label, nearestOnLine) <= 0 && label.left > nearestOnLine.left)
+    .filter(
+      (label) =>
+        !nearestOnLine ||
+        (getOverlapX(label, nearestOnLine) <= 0 && label.left > nearestOnLine.left),
+    )
     .filter((label) =>
-      row
-        ? row.top < getCenterY(label) && getCenterY(label) < row.bottom
-        : isInUnruledRow(label),
+      row ? row.top < getCenterY(label) && getCenterY(label) < row.bottom : isInUnruledRow(label),
     );
-  const nearestColumn = findMinimum(nearer, (label) => -label.left);
-  if (!nearestColumn) return nearestOnLine;
-  return findMinimum(
-    nearer.filter((label) => getOverlapX(label, nearestColumn) > 0),
-    (label) => Math.abs(getCenterY(label) - getCenterY(amount)),
-  );
+  return findNearest(nearer, amount) ?? nearestOnLine;
 }
 
 /** The label that `amount` belongs to: the label of its row, or a caption above it. */

@@ -22,6 +22,14 @@ describe('a ruled form', () => {
     expect(lines).toEqual(['55 Adic. Noturno 12,00 horas a 20%']);
   });
 
+  it('attaches a code that its own column centers beside a wrapped label', () => {
+    const page = parsePage('50   Saldo de    20,00\n     Salário');
+    const fragments = page.fragments.map((fragment) =>
+      fragment.text === '50' ? { ...fragment, top: 10, bottom: 26 } : fragment,
+    );
+    expect(formatLines([{ ...page, fragments }])).toEqual(['50 Saldo de Salário 20,00']);
+  });
+
   it('joins a contract field with the value under it', () => {
     const lines = formatDrawings(`
       -----------------------------------------
@@ -94,10 +102,13 @@ describe('an unruled statement', () => {
   });
 
   it('splits a value from the label that follows it closely', () => {
-expect(formatDrawings('51 Comissões    100,00 57 Gorjetas    20,00')).toEqual(['51 Comissões 100,00', '57 Gorjetas 20,00']);
-});
+    expect(formatDrawings('51 Comissões    100,00 57 Gorjetas    20,00')).toEqual([
+      '51 Comissões 100,00',
+      '57 Gorjetas 20,00',
+    ]);
+  });
 
-it('removes dot leaders', () => {
+  it('removes dot leaders', () => {
     expect(formatDrawings('Saldo de salário..........1.500,00')).toEqual([
       'Saldo de salário 1.500,00',
     ]);

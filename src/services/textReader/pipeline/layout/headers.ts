@@ -21,7 +21,10 @@ const ROLE_PATTERNS: [HeaderRole, RegExp][] = [
     /^(?:ref|refer|referencia|qtde?|quant|quantidade|base|aliquota|indice|qtde?\/ref)$/,
   ],
   ['value', /^(?:valor|valores|vlr|importancia)$/],
-  ['label', /^(?:rubricas?|cod|codigo|descricao|discriminacao|eventos?|historico|verba|tipo|campo)$/],
+  [
+    'label',
+    /^(?:rubricas?|cod|codigo|descricao|discriminacao|eventos?|historico|verba|tipo|campo)$/,
+  ],
 ];
 const FILLER_WORD = /^(?:d[aeo]s?|em|rs|rescisorias|rescisao|calculo|legais|[^0-9]|\d)$/;
 

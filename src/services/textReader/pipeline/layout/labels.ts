@@ -58,11 +58,23 @@ function joinAlongLines(fragments: Fragment[], rules: Rules): Fragment[] {
 /** Gives a wrapped label the code that its own column centers between the label's lines. */
 function attachCodes(labels: Label[]): Label[] {
   const codes = labels.filter(({ text }) => CODE.test(text));
-  return labels.filter((label) => !codes.includes(label)).map((label) => {
-    const code = codes.find((candidate) =>
-      containsCenter({ ...label, left: label.left - MAX_CENTERED_CODE_GAP * label.lineHeight, right: label.left }, candidate));
-    return code && !startsItem(label.text) ? { ...label, text: `${code.text} ${label.text}` } : label;
-  });
+  return labels
+    .filter((label) => !codes.includes(label))
+    .map((label) => {
+      const code = codes.find((candidate) =>
+        containsCenter(
+          {
+            ...label,
+            left: label.left - MAX_CENTERED_CODE_GAP * label.lineHeight,
+            right: label.left,
+          },
+          candidate,
+        ),
+      );
+      return code && !startsItem(label.text)
+        ? { ...label, text: `${code.text} ${label.text}` }
+        : label;
+    });
 }
 
 /** Joins text fragments into labels. `amounts` tell a wrapped line from the next row. */
@@ -100,7 +112,7 @@ export function buildLabels(fragments: Fragment[], amounts: Box[], rules: Rules)
       -getOverlapY(label, line) < MAX_LINE_GAP * label.lineHeight &&
       !hasHorizontalRuleBetween(rules, label, line);
     if (!isAdjacent) return false;
-if (startsItem(line.text)) return TOTAL_PREFIX.test(normalizeLabel(label.text));
+    if (startsItem(line.text)) return TOTAL_PREFIX.test(normalizeLabel(label.text));
     const lineAmount = findOwnAmount(line);
     const labelAmount = findOwnAmount(label);
     if (!lineAmount || lineAmount === labelAmount) return true;

@@ -32,22 +32,33 @@ function splitAtBoundaries(fragment: Fragment): Fragment[] {
   return starts
     .map((start, index) => {
       const end = boundaries[index]?.index ?? text.length;
-      return { ...fragment, text: text.slice(start, end), left: left + start * characterWidth, right: left + end * characterWidth };
+      return {
+        ...fragment,
+        text: text.slice(start, end),
+        left: left + start * characterWidth,
+        right: left + end * characterWidth,
+      };
     })
     .filter((part) => part.text !== '');
 }
 
 function isInValueColumn(amount: Fragment, fragments: Fragment[]): boolean {
-  return fragments.some((other) =>
+  return fragments.some(
+    (other) =>
       Math.abs(other.right - amount.right) < getHeight(amount) &&
       Math.abs(other.top - amount.top) < MAX_ROW_DISTANCE * getHeight(amount) &&
-      parseAmount(other.text));
+      parseAmount(other.text),
+  );
 }
 
 /** Whether the boundary between two parts only cuts a number of hours out of its label. */
 function cutsHours(before: Fragment, after: Fragment, fragments: Fragment[]): boolean {
-  const isHours = (part: Fragment): boolean => parseAmount(part.text) !== undefined && !isInValueColumn(part, fragments);
-  return (WORD_BEFORE_HOURS.test(before.text) && isHours(after)) || (WORD_AFTER_HOURS.test(after.text) && isHours(before));
+  const isHours = (part: Fragment): boolean =>
+    parseAmount(part.text) !== undefined && !isInValueColumn(part, fragments);
+  return (
+    (WORD_BEFORE_HOURS.test(before.text) && isHours(after)) ||
+    (WORD_AFTER_HOURS.test(after.text) && isHours(before))
+  );
 }
 
 /** Splits `fragment` into its cells, with boxes in proportion to their characters. */

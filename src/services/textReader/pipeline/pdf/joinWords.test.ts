@@ -25,7 +25,9 @@ it('drops the overprint of simulated bold', () => {
 });
 
 it('takes a bar character for a rule', () => {
-expect(joinTexts([createTextWord('INSS', 0), createTextWord('|', 40), createTextWord('9,00', 50)])).toEqual(['INSS', '9,00']);
+  expect(
+    joinTexts([createTextWord('INSS', 0), createTextWord('|', 40), createTextWord('9,00', 50)]),
+  ).toEqual(['INSS', '9,00']);
 });
 
 it('keeps apart the words on either side of a rule', () => {

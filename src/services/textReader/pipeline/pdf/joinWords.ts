@@ -29,10 +29,10 @@ function joinText(words: Fragment[]): string {
 /** Joins the words of a text layer by their coordinates; their order in the file means nothing. */
 export function joinWords(words: Fragment[], rules: Rules): Fragment[] {
   // Text-mode reports draw their column borders with characters.
-const borders = words.filter((word) => /^[|│]$/.test(word.text));
-const allRules = { ...rules, vertical: [...rules.vertical, ...borders] };
-return groupIntoRuns(
-words.filter((word) => !borders.includes(word)),
+  const borders = words.filter((word) => /^[|│]$/.test(word.text));
+  const allRules = { ...rules, vertical: [...rules.vertical, ...borders] };
+  return groupIntoRuns(
+    words.filter((word) => !borders.includes(word)),
     (run, word) =>
       word.left - run.right < MAX_WORD_GAP * getHeight(word) &&
       !hasVerticalRuleBetween(allRules, run.items.at(-1) ?? run, word),
