@@ -1,5 +1,6 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
+import { ScreenStackItem } from 'react-native-screens';
 
 import { openTab, pressButton, pressControl } from '../support/actions';
 import { getField, openCalculator, pasteInField } from '../support/calculators';
@@ -24,6 +25,15 @@ it('pops the route when the native stack dismisses a screen', async () => {
   });
 
   expect(screen.getByText(HOME_HEADLINE)).toBeOnTheScreen();
+});
+
+it('leaves a swipe that starts away from the edge to the screen', async () => {
+  await renderApp();
+  await openCalculator('Férias');
+
+  const topScreen = screen.UNSAFE_getAllByType(ScreenStackItem).at(-1);
+
+  expect(topScreen?.props.fullScreenSwipeEnabled).toBe(false);
 });
 
 it('shows the table version on More', async () => {

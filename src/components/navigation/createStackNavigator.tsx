@@ -44,6 +44,8 @@ function StackItem({ routeKey, isFocused, onNativePop, children }: StackItemProp
       style={StyleSheet.absoluteFill}
       headerConfig={{ hidden: true }}
       stackAnimation={isMotionReduced ? 'none' : 'default'}
+      // iOS 26 otherwise pops on a swipe from anywhere, such as the drag of a crop handle.
+      fullScreenSwipeEnabled={false}
       // Android's back button reaches the router through NavigationContainer.
       nativeBackButtonDismissalEnabled={false}
       // iOS cancels the edge swipe of a screen that uses usePreventRemove. The pop then asks it.
@@ -51,7 +53,8 @@ function StackItem({ routeKey, isFocused, onNativePop, children }: StackItemProp
       onNativeDismissCancelled={(event) => onNativePop(event.nativeEvent.dismissCount)}
       onDismissed={(event) => onNativePop(event.nativeEvent.dismissCount)}
     >
-      <View style={styles.fill} aria-hidden={!isFocused}>
+      {/* A view that is flattened only while focused would reparent the screen on every push. */}
+      <View collapsable={false} style={styles.fill} aria-hidden={!isFocused}>
         {children}
       </View>
     </ScreenStackItem>
