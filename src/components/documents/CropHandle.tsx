@@ -48,7 +48,8 @@ export function CropHandle({ corner, crop, photoSize, onMove }: CropHandleProps)
     <GestureDetector gesture={pan}>
       <View
         accessible
-        role="slider"
+        // iOS has no trait for role="slider", so VoiceOver could not adjust it.
+        accessibilityRole="adjustable"
         aria-label={t(`crop.corners.${verticalEdge}.${horizontalEdge}`)}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={moveByStep}
