@@ -35,6 +35,13 @@ describe('a termination form', () => {
     expect(screen.queryByRole('alert')).toBeNull();
   });
 
+  it.each([
+    ['Admissão', 'Próximo'],
+    ['Saldo do FGTS', 'OK'],
+  ])('labels the button above the number pad of %s as %s', (fieldLabel, buttonLabel) => {
+    expect(getField(fieldLabel)).toHaveProp('inputAccessoryViewButtonLabel', buttonLabel);
+  });
+
   it('keeps refused text and says why', async () => {
     await pasteInField('Salário bruto', 'R$ 3 mil');
 

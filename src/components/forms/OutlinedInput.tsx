@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 
@@ -15,7 +16,7 @@ export interface InputAction {
   onPress: () => void;
 }
 
-export interface OutlinedInputProps extends Omit<TextInputProps, 'label' | 'right'> {
+interface OutlinedInputProps extends Omit<TextInputProps, 'label' | 'right'> {
   label?: string;
   /** An icon button at the end of the input. */
   action?: InputAction;
@@ -23,12 +24,18 @@ export interface OutlinedInputProps extends Omit<TextInputProps, 'label' | 'righ
 
 /** Paper's outlined input. Keyboards neither correct nor autofill what is typed in it. */
 export function OutlinedInput({ action, style, ...inputProps }: OutlinedInputProps): ReactElement {
+  const { t } = useTranslation('forms');
+  const returnKeyLabel = t(
+    inputProps.returnKeyType === 'next' ? 'returnKey.next' : 'returnKey.done',
+  );
   return (
     <TextInput
       mode="outlined"
       aria-label={inputProps.label}
       autoComplete="off"
       autoCorrect={false}
+      // The iOS number pad has no return key, and the button that replaces it defaults to English.
+      inputAccessoryViewButtonLabel={returnKeyLabel}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[styles.input, style]}
       outlineStyle={styles.outline}

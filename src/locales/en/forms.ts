@@ -11,6 +11,7 @@ export const forms: Translation<typeof portuguese> = {
   calendarFor: 'Calendar: {{label}}',
   increase: 'Increase: {{label}}',
   decrease: 'Decrease: {{label}}',
+  returnKey: { next: 'Next', done: 'Done' },
   datePlaceholder: 'dd/mm/yyyy',
   filledCount_one: '1 filled in',
   filledCount_other: '{{count}} filled in',

@@ -8,6 +8,7 @@ export const forms = {
   calendarFor: 'Calendário: {{label}}',
   increase: 'Aumentar: {{label}}',
   decrease: 'Diminuir: {{label}}',
+  returnKey: { next: 'Próximo', done: 'OK' },
   datePlaceholder: 'dd/mm/aaaa',
   filledCount_one: '1 preenchido',
   filledCount_other: '{{count}} preenchidos',
