@@ -11,6 +11,7 @@ import { ProHero } from '../components/pro/ProHero';
 import { PurchaseActions } from '../components/pro/PurchaseActions';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useIsPro } from '../hooks/useIsPro';
+import { useVoiceOverAnnouncement } from '../hooks/useVoiceOverAnnouncement';
 
 export function ProScreen(): ReactElement {
   const { t } = useTranslation('pro');
@@ -18,6 +19,7 @@ export function ProScreen(): ReactElement {
   const isPro = useIsPro();
   const [wasProOnOpen] = useState(isPro);
   const ownership = wasProOnOpen ? 'owned' : 'unlocked';
+  useVoiceOverAnnouncement(isPro && !wasProOnOpen ? t('unlocked.title') : undefined);
 
   return (
     <ScreenLayout

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
+import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import type { PickErrorCode } from '../../services/documentFiles/documentFiles';
 import { ActionButton } from '../layouts/ActionButton';
 import { Notice } from '../layouts/Notice';
@@ -13,8 +14,10 @@ interface PickErrorNoticeProps {
 /** It stands above the other sources, which are the next step. */
 export function PickErrorNotice({ code }: PickErrorNoticeProps): ReactElement {
   const { t } = useTranslation('documentCheck');
+  const title = t(`failures.${code}.title`);
+  useVoiceOverAnnouncement(title);
   return (
-    <Notice tone="warning" title={t(`failures.${code}.title`)} text={t(`failures.${code}.text`)}>
+    <Notice tone="warning" title={title} text={t(`failures.${code}.text`)}>
       {code === 'cameraBlocked' && (
         <ActionButton
           mode="outlined"

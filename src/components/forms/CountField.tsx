@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/spacing';
 import { INTEGER_RANGES } from '../../engine';
@@ -28,6 +28,13 @@ export function CountField({
   const { field } = useController<FormValues, CountFieldName>({ name });
   const error = useFieldError(name);
   const label = t(`labels.${name}`);
+
+  function changeCount(count: number): void {
+    field.onChange(count);
+    // The screen reader's focus stays on the button.
+    AccessibilityInfo.announceForAccessibility(String(count));
+  }
+
   return (
     <FieldRow label={label} hint={hint} error={error}>
       <View style={styles.stepper}>
@@ -37,9 +44,9 @@ export function CountField({
           color="primary"
           size={28}
           isDisabled={field.value <= INTEGER_RANGES[name].minimum}
-          onPress={() => field.onChange(field.value - 1)}
+          onPress={() => changeCount(field.value - 1)}
         />
-        <AppText variant="titleMedium" aria-live="polite" style={styles.count}>
+        <AppText variant="titleMedium" style={styles.count}>
           {field.value}
         </AppText>
         <AppIconButton
@@ -48,7 +55,7 @@ export function CountField({
           color="primary"
           size={28}
           isDisabled={field.value >= maximum}
-          onPress={() => field.onChange(field.value + 1)}
+          onPress={() => changeCount(field.value + 1)}
         />
       </View>
     </FieldRow>

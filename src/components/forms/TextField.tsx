@@ -6,6 +6,7 @@ import { KeyboardController } from 'react-native-keyboard-controller';
 
 import type { FormValues, TextFieldName } from '../../forms/formValues';
 import { useFieldError } from '../../hooks/useFormSelector';
+import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { HelpDialog } from '../modals/HelpDialog';
 import { FieldMessage } from './FieldMessage';
 import { OutlinedInput, type InputAction } from './OutlinedInput';
@@ -49,6 +50,7 @@ export function TextField({
   const currentError = useFieldError(name);
   const isErrorVisible = fieldState.isTouched || (!isFocused && field.value !== '');
   const error = isErrorVisible ? currentError : undefined;
+  useVoiceOverAnnouncement(error);
   const label = t(`labels.${name}`);
   const helpAction: InputAction = {
     icon: 'help-circle-outline',

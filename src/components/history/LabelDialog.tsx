@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { useHistoryErrorText } from '../../hooks/useHistoryErrorText';
+import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { FieldMessage } from '../forms/FieldMessage';
 import { OutlinedInput } from '../forms/OutlinedInput';
 import { ActionButton } from '../layouts/ActionButton';
@@ -32,6 +33,7 @@ export function LabelDialog({
   const [label, setLabel] = useState(initialLabel);
   const [errorText, setErrorText] = useState<string>();
   const isEmpty = label.trim() === '';
+  useVoiceOverAnnouncement(errorText);
 
   function changeLabel(text: string): void {
     setLabel(text);

@@ -3,9 +3,11 @@ import { Snackbar } from 'react-native-paper';
 import { useStore } from 'zustand';
 
 import { useStores } from '../../contexts/AppContext';
+import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 
 export function AppSnackbar(): ReactElement | null {
   const { message, dismiss } = useStore(useStores().snackbar);
+  useVoiceOverAnnouncement(message?.text);
   if (message === null) {
     return null;
   }

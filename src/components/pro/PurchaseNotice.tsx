@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../constants/icons';
 import type { Tone } from '../../constants/tones';
 import type { UnsuccessfulStatus } from '../../hooks/usePurchaseRequest';
+import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { Notice } from '../layouts/Notice';
 
 const NOTICE_STYLES: Record<UnsuccessfulStatus, { tone: Tone; icon?: IconName }> = {
@@ -16,11 +17,7 @@ const NOTICE_STYLES: Record<UnsuccessfulStatus, { tone: Tone; icon?: IconName }>
 
 export function PurchaseNotice({ status }: { status: UnsuccessfulStatus }): ReactElement {
   const { t } = useTranslation('pro');
-  return (
-    <Notice
-      {...NOTICE_STYLES[status]}
-      title={t(`outcomes.${status}.title`)}
-      text={t(`outcomes.${status}.text`)}
-    />
-  );
+  const title = t(`outcomes.${status}.title`);
+  useVoiceOverAnnouncement(title);
+  return <Notice {...NOTICE_STYLES[status]} title={title} text={t(`outcomes.${status}.text`)} />;
 }
