@@ -1,7 +1,10 @@
 import BottomSheet, {
   BottomSheetBackdrop,
+  BottomSheetHandle,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  type BottomSheetHandleProps,
 } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,9 +26,25 @@ interface AppBottomSheetProps {
   onDismiss: () => void;
 }
 
+// The library labels these three parts in English. Screen readers use the close button instead.
+
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   return (
-    <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessible={false} />
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />
+    </View>
+  );
+}
+
+function Background({ style, pointerEvents }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={style} pointerEvents={pointerEvents} />;
+}
+
+function Handle(props: BottomSheetHandleProps): ReactElement {
+  return (
+    <View aria-hidden>
+      <BottomSheetHandle {...props} />
+    </View>
   );
 }
 
@@ -46,7 +65,10 @@ export function AppBottomSheet({ title, children, onDismiss }: AppBottomSheetPro
           snapPoints={SNAP_POINTS}
           enableDynamicSizing={false}
           enablePanDownToClose
+          accessibilityLabel={title}
           backdropComponent={Backdrop}
+          backgroundComponent={Background}
+          handleComponent={Handle}
           backgroundStyle={{ backgroundColor: colors.surface, borderRadius: RADIUS.pill }}
           handleIndicatorStyle={{ backgroundColor: colors.outline }}
           onClose={onDismiss}
