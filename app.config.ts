@@ -26,6 +26,8 @@ const ENGLISH_PERMISSION_TEXTS = {
 const config: ExpoConfig = {
   name: 'Acerto Certo',
   slug: 'acerto-certo',
+  // No screen pads for a notch or a navigation bar at its side. An iPad still rotates.
+  orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   primaryColor: BRAND_COLOR,

@@ -84,6 +84,12 @@ describe('Android', () => {
     ]);
   });
 
+  test('stays in portrait', async () => {
+    const activity = AndroidConfig.Manifest.getMainActivityOrThrow(await readManifest());
+
+    expect(activity.$).toMatchObject({ 'android:screenOrientation': 'portrait' });
+  });
+
   test('raises the AsyncStorage database limit', () => {
     expect(readProjectFile('android/gradle.properties')).toMatch(
       /^AsyncStorage_db_size_in_MB=100$/m,
@@ -102,6 +108,15 @@ describe('iOS', () => {
 
   test('excludes AsyncStorage from backup', () => {
     expect(readInfoPlist()).toMatch(/<key>RCTAsyncStorageExcludeFromBackup<\/key>\s*<true\/>/);
+  });
+
+  test.each([
+    ['UISupportedInterfaceOrientations', false],
+    ['UISupportedInterfaceOrientations~ipad', true],
+  ])('%s includes landscape: %s', (key, hasLandscape) => {
+    const orientations = readInfoPlist().split(`<key>${key}</key>`)[1]?.split('</array>')[0];
+
+    expect(orientations?.includes('Landscape')).toBe(hasLandscape);
   });
 
   test('declares only the camera, the photos and the development launcher', () => {
