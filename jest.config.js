@@ -5,7 +5,10 @@ function createPhoneProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/{src,test,dev}/**/*.test.tsx'],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/test/setup/phone.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/setup/phone.ts',
+      '<rootDir>/test/setup/placeholderWarning.ts',
+    ],
     moduleNameMapper: {
       '^react-native-gesture-handler/ReanimatedSwipeable$':
         'react-native-gesture-handler/src/components/ReanimatedSwipeable',
