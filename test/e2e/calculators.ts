@@ -27,7 +27,7 @@ export const SAMPLE_FIELDS: Record<CalculatorType, FieldTexts> = {
 };
 
 /** Matches an accessible name that starts with `text`. */
-export function matchPrefix(text: string) {
+function matchPrefix(text: string) {
   return new RegExp(`^${text.replace(/[()+?.]/g, '\\$&')}`);
 }
 

@@ -8,7 +8,7 @@ import { createFakeDocumentFiles } from './documentFiles.fake';
 import { createFakeTextReader } from './textReader.fake';
 
 /** The day after the end date of the acceptance checks. */
-export const TEST_DATE = new Date(2026, 5, 16, 10);
+const TEST_DATE = new Date(2026, 5, 16, 10);
 
 /** Launches the app on Home. Stored data outlives it, so a second call reopens the app. */
 export async function renderApp(overrides: Partial<Services> = {}) {
