@@ -1,5 +1,5 @@
 /** In density-independent pixels. `lg` is the margin at the screen edge. */
-export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 
 export const RADIUS = { tag: 8, card: 12, summary: 16, hero: 40, pill: 24 } as const;
 

@@ -31,7 +31,7 @@ export function DocumentReviewScreen({ route }: ScreenProps<'DocumentReview'>): 
     editor.addLines(mappings);
   }
 
-  function submit(): void {
+  function submitReading(): void {
     const reading = { source, document };
     if (calculation) {
       navigation.navigate('DocumentComparison', { calculation, reading });
@@ -48,7 +48,7 @@ export function DocumentReviewScreen({ route }: ScreenProps<'DocumentReview'>): 
           editor={editor}
           submitLabel={t(calculation ? 'review.compare' : 'review.continue')}
           onAddLine={(mapping) => addLines([mapping])}
-          onSubmit={submit}
+          onSubmit={submitReading}
         />
       }
     >

@@ -34,7 +34,7 @@ export function ReviewActions({
     setOpenModal(modal);
   }
 
-  function submit(): void {
+  function submitLines(): void {
     showModal(null);
     onSubmit();
   }
@@ -51,7 +51,7 @@ export function ReviewActions({
         <ActionButton
           label={submitLabel}
           isDisabled={!canSubmit}
-          onPress={isReadingDoubtful(document) ? () => showModal('doubtful') : submit}
+          onPress={isReadingDoubtful(document) ? () => showModal('doubtful') : submitLines}
         />
       </ButtonRow>
       {openModal === 'mapping' && (
@@ -66,7 +66,7 @@ export function ReviewActions({
           title={t('review.doubtful.title')}
           description={t('review.doubtful.description')}
           confirmLabel={t('review.doubtful.confirm')}
-          onConfirm={submit}
+          onConfirm={submitLines}
           onDismiss={() => setOpenModal(null)}
         />
       )}

@@ -21,7 +21,7 @@ export function CalculateBar({ onSubmit }: { onSubmit: (input: CalcInput) => voi
   const fields = blockers.map(({ name }) => t(`labels.${name}`)).join(', ');
   const isOnlyBlank = blockers.every(({ isBlank }) => isBlank);
 
-  function submit(): void {
+  function submitForm(): void {
     Keyboard.dismiss();
     // The button is enabled only while validateInput accepts this input.
     onSubmit(readInput(getValues()) as CalcInput);
@@ -39,7 +39,7 @@ export function CalculateBar({ onSubmit }: { onSubmit: (input: CalcInput) => voi
           {isOnlyBlank ? t('missingFields', { fields }) : t('invalidFields', { fields })}
         </AppText>
       )}
-      <ActionButton label={t('calculate')} isDisabled={blockers.length > 0} onPress={submit} />
+      <ActionButton label={t('calculate')} isDisabled={blockers.length > 0} onPress={submitForm} />
     </ActionBar>
   );
 }
