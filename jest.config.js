@@ -20,7 +20,8 @@ function createPhoneProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  // With an empty cache, the first screen test of a worker also compiles React Native.
+  testTimeout: 180_000,
   projects: [
     {
       displayName: 'node',
