@@ -1,5 +1,4 @@
 import type { ComponentType, ReactElement } from 'react';
-import { FormProvider } from 'react-hook-form';
 
 import { NetSalaryForm } from '../components/calculators/NetSalaryForm';
 import { OvertimeForm } from '../components/calculators/OvertimeForm';
@@ -10,6 +9,7 @@ import { VacationForm } from '../components/calculators/VacationForm';
 import { PrefillNotice } from '../components/documents/PrefillNotice';
 import { CalculateBar } from '../components/forms/CalculateBar';
 import { CalculatorAppBar } from '../components/forms/CalculatorAppBar';
+import { CalculatorFormProvider } from '../components/forms/CalculatorFormProvider';
 import { ScreenLayout } from '../components/layouts/ScreenLayout';
 import { ScrollContent } from '../components/layouts/ScrollContent';
 import type { ScreenProps } from '../constants/routes';
@@ -17,7 +17,6 @@ import { isTerminationCalculation } from '../documents';
 import type { CalcInput, CalculatorType } from '../engine';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useCalculate } from '../hooks/useCalculate';
-import { useCalculatorForm } from '../hooks/useCalculatorForm';
 
 const FORMS: Record<CalculatorType, ComponentType> = {
   termination: TerminationForm,
@@ -32,7 +31,6 @@ export function CalculatorScreen({ route }: ScreenProps<'Calculator'>): ReactEle
   const { type, prefill, reading } = route.params;
   const navigation = useAppNavigation();
   const calculate = useCalculate();
-  const form = useCalculatorForm(type, prefill);
   const Form = FORMS[type];
 
   function showResult(input: CalcInput): void {
@@ -45,7 +43,7 @@ export function CalculatorScreen({ route }: ScreenProps<'Calculator'>): ReactEle
   }
 
   return (
-    <FormProvider {...form}>
+    <CalculatorFormProvider type={type} prefill={prefill}>
       <ScreenLayout
         appBar={<CalculatorAppBar type={type} />}
         footer={<CalculateBar onSubmit={showResult} />}
@@ -55,6 +53,6 @@ export function CalculatorScreen({ route }: ScreenProps<'Calculator'>): ReactEle
           <Form />
         </ScrollContent>
       </ScreenLayout>
-    </FormProvider>
+    </CalculatorFormProvider>
   );
 }

@@ -1,10 +1,11 @@
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SectionList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/spacing';
 import { useStores } from '../../contexts/AppContext';
 import { formatMonthAndYear } from '../../explanation';
+import { toLocalIsoDate } from '../../hooks/useCurrentDate';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useOpenEntry } from '../../hooks/useOpenEntry';
 import type { HistoryEntry } from '../../services/storage/historyStorage';
@@ -12,12 +13,13 @@ import { ContentColumn } from '../layouts/ContentColumn';
 import { SectionTitle } from '../layouts/SectionTitle';
 import { DeleteEntryDialog } from './DeleteEntryDialog';
 import { type EntryAction, EntryCard } from './EntryCard';
-import { groupEntriesByMonth } from './entrySections';
+import { isFirstOfMonth } from './entryQueries';
 import { LabelDialog } from './LabelDialog';
 import { UnreadableEntriesNotice } from './UnreadableEntriesNotice';
 
 /** In screen heights. Every card has a gesture handler, so few are kept mounted. */
 const RENDER_WINDOW_SIZE = 3;
+const FIRST_SCREEN_ROW_COUNT = 7;
 
 /** `entries` in sections by month, with the dialogs that rename and delete one. */
 export function EntryList({ entries }: { entries: HistoryEntry[] }): ReactElement {
@@ -26,7 +28,6 @@ export function EntryList({ entries }: { entries: HistoryEntry[] }): ReactElemen
   const language = useLanguage();
   const openEntry = useOpenEntry();
   const [dialog, setDialog] = useState<EntryAction | null>(null);
-  const sections = useMemo(() => groupEntriesByMonth(entries), [entries]);
   const closeDialog = (): void => setDialog(null);
 
   const runAction = useCallback(
@@ -37,20 +38,22 @@ export function EntryList({ entries }: { entries: HistoryEntry[] }): ReactElemen
 
   return (
     <>
-      <SectionList
-        sections={sections}
+      <FlatList
+        data={entries}
+        // Keyed by index, so that a search refills the mounted cards instead of replacing them.
+        keyExtractor={(_entry, index) => String(index)}
+        initialNumToRender={FIRST_SCREEN_ROW_COUNT}
         windowSize={RENDER_WINDOW_SIZE}
-        stickySectionHeadersEnabled={false}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         ListHeaderComponent={UnreadableEntriesNotice}
-        renderSectionHeader={({ section }) => (
+        renderItem={({ item, index }) => (
           <ContentColumn style={styles.cell}>
-            <SectionTitle>{formatMonthAndYear(section.key, language)}</SectionTitle>
-          </ContentColumn>
-        )}
-        renderItem={({ item }) => (
-          <ContentColumn style={styles.cell}>
+            {isFirstOfMonth(item, entries[index - 1]) && (
+              <SectionTitle>
+                {formatMonthAndYear(toLocalIsoDate(new Date(item.createdAt)), language)}
+              </SectionTitle>
+            )}
             <EntryCard entry={item} onAction={runAction} />
           </ContentColumn>
         )}
@@ -71,5 +74,5 @@ export function EntryList({ entries }: { entries: HistoryEntry[] }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  cell: { paddingBottom: SPACING.sm },
+  cell: { gap: SPACING.sm, paddingBottom: SPACING.sm },
 });

@@ -10,7 +10,7 @@ import { ActionButton } from '../layouts/ActionButton';
 import { ContentColumn } from '../layouts/ContentColumn';
 import { StateMessage } from '../layouts/StateMessage';
 import { EntryList } from './EntryList';
-import { searchEntries } from './entrySections';
+import { searchEntries } from './entryQueries';
 
 /** The placeholder has one line, which must fit a 320 dp screen. */
 const SEARCH_MAX_FONT_SCALE = 1.3;
