@@ -20,7 +20,8 @@ interface Search {
 const MAX_CONVERGENCE = 0.3;
 
 const COARSE_STEP = 0.01;
-const COARSE_POINT_COUNT = 4000;
+/** Points times slope range. A narrow search affords the many points that thin column rules need. */
+const COARSE_BUDGET = 3000;
 const REFINEMENT_STEPS = [0.004, 0.0015];
 
 function searchGrid({ xs, ys }: Points, search: Search): VanishingPoint {
@@ -60,7 +61,7 @@ export function findVanishingPoint(
   expectedSlope: number,
   slopeRange: number,
 ): VanishingPoint {
-  const coarse = searchGrid(thinPoints(points, COARSE_POINT_COUNT), {
+  const coarse = searchGrid(thinPoints(points, COARSE_BUDGET / slopeRange), {
     center: { slope: expectedSlope, convergence: 0 },
     slopeRange,
     convergenceRange: MAX_CONVERGENCE,
