@@ -5,7 +5,7 @@ import type { Page } from '@playwright/test';
 import type { ReaderEvent, ReadRequest } from '../../src/services/textReader/messages';
 import { startReadSession } from '../../src/services/textReader/readSession';
 
-export const READER_PAGE_PATH = path.resolve(__dirname, '../../public/reader/page.html');
+const READER_PAGE_PATH = path.resolve(__dirname, '../../public/reader/page.html');
 
 declare global {
   interface Window {
