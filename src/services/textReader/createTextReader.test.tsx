@@ -1,4 +1,5 @@
 import { act, renderAsync, screen } from '@testing-library/react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
 import { createTextReader } from './createTextReader';
 import type { DocumentFile } from './documentFile';
@@ -25,6 +26,11 @@ async function startRead(options?: ReadOptions, file: Partial<DocumentFile> = {}
     outcome = textReader.read('file:///document.pdf', options).catch((error) => error);
   });
   return { textReader, outcome };
+}
+
+function changeAppState(appState: AppStateStatus) {
+  const [, listener] = jest.mocked(AppState.addEventListener).mock.lastCall ?? [];
+  listener?.(appState);
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -102,6 +108,21 @@ it('restarts the timeout on progress', async () => {
   await getViewProps().onEvent({ type: 'progress', fraction: 0.1 });
   await act(() => jest.advanceTimersByTimeAsync(IDLE_TIMEOUT_MS - 1));
   expect(isViewMounted()).toBe(true);
+});
+
+it('does not time out in the background', async () => {
+  await startRead();
+  changeAppState('background');
+  await act(() => jest.advanceTimersByTimeAsync(2 * IDLE_TIMEOUT_MS));
+  expect(isViewMounted()).toBe(true);
+});
+
+it('restarts the timeout on a return to the foreground', async () => {
+  const { outcome } = await startRead();
+  changeAppState('background');
+  changeAppState('active');
+  await act(() => jest.advanceTimersByTimeAsync(IDLE_TIMEOUT_MS));
+  expect(await outcome).toEqual(new ReadError('timeout'));
 });
 
 it.each(['onContentProcessDidTerminate', 'onRenderProcessGone'])(

@@ -1,5 +1,5 @@
 import type { ComponentType, JSX } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AppState, StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 
 import type { OpenDocumentFile } from './documentFile';
@@ -37,7 +37,12 @@ export function createTextReader(openFile: OpenDocumentFile): {
     previous.session?.fail('cancelled');
     const session = startReadSession(base64, options);
     useActiveRead.setState({ session, readCount: previous.readCount + 1 });
+    // The system suspends the WebView in the background, as when the screen locks during a read.
+    const subscription = AppState.addEventListener('change', (appState) =>
+      session.setSuspended(appState !== 'active'),
+    );
     return session.result.finally(() => {
+      subscription.remove();
       if (useActiveRead.getState().session === session)
         useActiveRead.setState({ session: undefined });
     });

@@ -8,6 +8,8 @@ export interface ReadSession {
   readChunk(index: number): Promise<string>;
   handleEvent(event: ReaderEvent): Promise<void>;
   fail(code: ReadErrorCode): void;
+  /** The idle timeout stops while suspended, and starts over afterwards. */
+  setSuspended(isSuspended: boolean): void;
 }
 
 /** Each chunk reaches the WebView as the source of one injected script. */
@@ -18,12 +20,13 @@ export function startReadSession(base64: string, { signal, onProgress }: ReadOpt
   let reject: (error: ReadError) => void;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let isSettled = false;
+  let isSuspended = false;
 
   const fail = (code: ReadErrorCode): void => reject(new ReadError(code));
   const cancel = (): void => fail('cancelled');
   const restartTimer = (): void => {
     clearTimeout(timer);
-    timer = setTimeout(() => fail('timeout'), IDLE_TIMEOUT_MS);
+    if (!isSuspended) timer = setTimeout(() => fail('timeout'), IDLE_TIMEOUT_MS);
   };
 
   const result = new Promise<string[]>((resolveResult, rejectResult) => {
@@ -40,6 +43,10 @@ export function startReadSession(base64: string, { signal, onProgress }: ReadOpt
   return {
     result,
     fail,
+    setSuspended(value) {
+      isSuspended = value;
+      restartTimer();
+    },
     readChunk: async (index) => base64.slice(index * CHUNK_LENGTH, (index + 1) * CHUNK_LENGTH),
     async handleEvent(event) {
       if (isSettled) return;
