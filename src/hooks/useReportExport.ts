@@ -5,7 +5,7 @@ import { useServices } from '../contexts/AppContext';
 import type { Comparison } from '../documents';
 import type { Calculation } from '../explanation';
 import { buildReport } from '../explanation/report/buildReport';
-import { toLocalIsoDate } from './useCurrentDate';
+import { toLocalIsoDate } from '../services/localDate';
 import { useHistoryEntry } from './useHistoryEntry';
 import { useSnackbar } from './useSnackbar';
 

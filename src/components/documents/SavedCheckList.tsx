@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatDate, type Calculation } from '../../explanation';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { toLocalIsoDate } from '../../hooks/useCurrentDate';
+import { toLocalIsoDate } from '../../services/localDate';
 import { useDocumentChecks } from '../../hooks/useDocumentChecks';
 import { ListRow } from '../lists/ListRow';
 import { RowList } from '../lists/RowList';

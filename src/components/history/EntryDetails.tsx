@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CALCULATOR_ICONS } from '../../constants/icons';
 import { SPACING } from '../../constants/spacing';
 import { formatDayAndMonth, formatMoney } from '../../explanation';
-import { toLocalIsoDate } from '../../hooks/useCurrentDate';
+import { toLocalIsoDate } from '../../services/localDate';
 import type { HistoryEntry } from '../../services/storage/historyStorage';
 import { AppText } from '../layouts/AppText';
 import { IconAvatar } from '../layouts/IconAvatar';

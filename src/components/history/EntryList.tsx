@@ -5,7 +5,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/spacing';
 import { useStores } from '../../contexts/AppContext';
 import { formatMonthAndYear } from '../../explanation';
-import { toLocalIsoDate } from '../../hooks/useCurrentDate';
+import { toLocalIsoDate } from '../../services/localDate';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useOpenEntry } from '../../hooks/useOpenEntry';
 import type { HistoryEntry } from '../../services/storage/historyStorage';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type Calculation, formatDate, formatTableVersion } from '../../explanation';
-import { toLocalIsoDate } from '../../hooks/useCurrentDate';
+import { toLocalIsoDate } from '../../services/localDate';
 import { useEditCalculation } from '../../hooks/useEditCalculation';
 import { useHistoryEntry } from '../../hooks/useHistoryEntry';
 import { useLanguage } from '../../hooks/useLanguage';

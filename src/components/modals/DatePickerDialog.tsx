@@ -6,7 +6,7 @@ import { Platform, StyleSheet } from 'react-native';
 
 import type { IsoDate } from '../../engine';
 import { useAppTheme } from '../../hooks/useAppTheme';
-import { toLocalIsoDate } from '../../hooks/useCurrentDate';
+import { toLocalIsoDate } from '../../services/localDate';
 import { useLanguage } from '../../hooks/useLanguage';
 import { ActionButton } from '../layouts/ActionButton';
 import { AppDialog } from './AppDialog';
