@@ -10,28 +10,38 @@ export interface LabelRule {
 }
 
 /** OCR reads the `º` of `13º` as a letter or a digit. `13/dias` and `13 horas` are quantities. */
-const THIRTEENTH = /(?:^|[^\d/])13[o029]?(?![\d/%:]| ?(?:dias|h))|decimo|dec terc|natalin/;
-const NOTICE = /\baviso|\bav (?:prev|ind)|\bapi\b|\ba p i\b|\b12 ?506\b/;
+const THIRTEENTH = /(?:^|[^\d/]|[a-z]\/)13[o029]?(?![\d/%:]| ?(?:dias|h))|decimo|dec terc|natalin/;
+const NOTICE = /\baviso|\bav (?:prev|ind)|\bapi\b|\ba p (?:i\b|ind)|\b12 ?506\b/;
 const VACATION = /\bfer(?:ias)?\b/;
-const THIRD = /(?:^|[^\d/])1\/3(?![\d/])|\bterco\b|^13 (?:de |s\/ ?)?ferias|constituc/;
-const WITHOUT_INCLUDED_THIRD = /^(?!.*fer.*(?:\+|\b(?:c\/|com|e|mais)) ?(?:1\/3|terco))/;
-const INSS = /\binss|\bprev\w* soc|\bprevidencia\b(?! (?:priv|compl))|contrib\w* previd/;
+const THIRD =
+  /(?:^|[^\d/]|[a-z]\/)1\/3(?![\d/])|\bterco\b|^(?:13|33(?: 33)?%|adicional) (?:de |s\/ ?)?ferias|constituc/;
+export const INCLUDED_THIRD = /fer.*(?:\+|\b(?:c\/|com|e|mais)) ?(?:1\/3|terco)/;
+const WITHOUT_INCLUDED_THIRD = new RegExp(`^(?!.*${INCLUDED_THIRD.source})`);
+const INSS = /\binss|\bprev\w* soc|(?:\bprevidencia|contrib\w* previd\w*)\b(?! (?:priv|compl))/;
 const INCOME_TAX = /\birrf|\bi ?r\b|\bimp\w* (?:de |sobre a |s\/ ?)?renda/;
 const ADVANCE = /\badiant|\badi?a?n?to\b|\badt\b|\bantecipacao/;
-const REFUND = /reembols|devolu|restitui|ressarc|estorno/;
+/** Field 99 of the form, which pays back the deductions that exceed the earnings. */
+export const NEGATIVE_BALANCE = /ajuste|saldo (?:dev|neg)|insuficien|estouro/;
+export const ABSENCE = /\bfaltas?\b|\batrasos?\b|\bdsr\b/;
+export const REFUND = /reembols|devolu|restitui|ressarc|estorno/;
 
 /** The first rule that matches wins. */
 const EARNING_RULES: LabelRule[] = [
   { patterns: [REFUND], itemId: null },
-  { patterns: [/ajuste|saldo (?:dev|neg)|insuficien|arredond|banco de horas/], itemId: null },
+  { patterns: [NEGATIVE_BALANCE], itemId: null },
+  { patterns: [/arredond/], itemId: null },
+  { patterns: [/banco de horas|sobreaviso|horas (?:de )?sobre aviso/], itemId: 'finalMonthExtras' },
   { patterns: [/\b477\b|multa.*atraso/], itemId: 'latePaymentFine' },
   {
-    patterns: [/\b479\b|(?:inden|multa).*(?:antecip|quebra)/],
+    patterns: [/\b479\b|(?:\bind|multa).*(?:antecip|quebra|term\w* (?:de )?contr|experiencia)/],
     itemId: 'earlyTerminationIndemnity',
   },
   { patterns: [/multa.*(?:fgts|\b[24]0\b|rescis)|fgts.*(?:multa|\b[24]0\b)/], itemId: 'fgtsFine' },
   { patterns: [/\bsal\w* fam/], itemId: 'familyAllowance' },
-  { patterns: [/\bsaldo (?!(?:de )?(?:13 sal|ferias)).*\bsal/], itemId: 'salaryBalance' },
+  {
+    patterns: [/\b(?:saldo|sldo?|sdo) (?!(?:de )?(?:13 sal|ferias)).*\bsal/],
+    itemId: 'salaryBalance',
+  },
   { patterns: [THIRD, WITHOUT_INCLUDED_THIRD], itemId: 'vacationThird' },
   { patterns: [VACATION, NOTICE], itemId: 'vacationOnNotice' },
   { patterns: [VACATION, /\bdobr/], itemId: 'overdueVacation' },
@@ -41,7 +51,7 @@ const EARNING_RULES: LabelRule[] = [
     alternatives: ['overdueVacation'],
   },
   { patterns: [VACATION, /\bprop/], itemId: 'proportionalVacation' },
-  { patterns: [VACATION, /1\/12 (?:avos )?ind|projec/], itemId: 'vacationOnNotice' },
+  { patterns: [VACATION, /\b1\/12\b.*\bind|projec/], itemId: 'vacationOnNotice' },
   {
     patterns: [VACATION],
     itemId: 'proportionalVacation',
@@ -59,6 +69,7 @@ const EARNING_RULES: LabelRule[] = [
     alternatives: ['thirteenthOnNotice', 'vacationOnNotice'],
   },
   { patterns: [/insalub|pericul/], itemId: 'extraPayBalance' },
+  { patterns: [/^extras\b|feriado|\bdesc\w* (?:sem )?rem/], itemId: 'finalMonthExtras' },
   {
     patterns: [
       /\bh\w* ?ext|^h ?e\b|noturn|\bad\w* not\b|comiss|\b[dr] ?s ?r\b|seman\w* rem|repouso/,
@@ -90,7 +101,7 @@ const DEDUCTION_RULES: LabelRule[] = [
   { patterns: [INCOME_TAX], itemId: 'incomeTax', alternatives: ['incomeTaxOnThirteenth'] },
   { patterns: [/\bpensao|\bpens alim/], itemId: 'alimony' },
   { patterns: [/\b480\b|saldo (?:dev|neg)|arredond/], itemId: null },
-  { patterns: [/emprest|\bempr\b|consig|credito (?:do )?trab/], itemId: 'payrollLoan' },
+  { patterns: [/emprest|\bempr\b|consig|\bcred\w* (?:do )?trab/], itemId: 'payrollLoan' },
   { patterns: [THIRTEENTH], itemId: 'thirteenthAdvance' },
   { patterns: [NOTICE], itemId: 'noticeDeduction' },
   { patterns: [VACATION], itemId: null },
@@ -99,9 +110,10 @@ const DEDUCTION_RULES: LabelRule[] = [
     itemId: 'otherDeductions',
   },
   {
-    patterns: [/sindic|contrib|mensalidade|uniforme|\bfaltas?\b|\batrasos?\b|copart/],
+    patterns: [/sindic|contrib(?!.*previd)|negocial|mensalidade|uniforme|copart|unimed/],
     itemId: 'otherDeductions',
   },
+  { patterns: [ABSENCE], itemId: 'otherDeductions' },
   { patterns: [ADVANCE], itemId: 'salaryAdvance', alternatives: ['thirteenthAdvance'] },
   { patterns: [/^(?:desc\w* )?(?:de )?vales?(?: sal\w*)?$/], itemId: 'salaryAdvance' },
   { patterns: [/outros desc/], itemId: 'otherDeductions' },

@@ -51,7 +51,7 @@ function isQuantity(words: string[], index: number): boolean {
 function isFieldStart(words: string[], index: number): boolean {
   const [word = '', nextWord = ''] = words.slice(index);
   if (/^(?:total|valor l[ií]quido)\b/i.test(`${word} ${nextWord}`)) {
-    return !/^(?:valor|l[ií]quido)$/i.test(words[index - 1] ?? '');
+    return !/^(?:valor|l[ií]quido|de)$/i.test(words[index - 1] ?? '');
   }
   const code = word.replace(',', '.');
   if (!isFormCode(code) || isQuantity(words, index) || !/^(?:[A-ZÀ-Ú-]|13)/.test(nextWord)) {

@@ -86,6 +86,15 @@ describe('labels', () => {
     ['64.1 13º Salário-Exerc. 2025', null],
     ['95.1 Reembolso VT', null],
     ['Restituição de INSS', null],
+    ['SLD SALARIO', 'salaryBalance'],
+    ['Médias s/13º', 'thirteenthSalary'],
+    ['1/12 Férias Indenizadas', 'vacationOnNotice'],
+    ['Adicional de Férias', 'vacationThird'],
+    ['A.P. Indenizado', 'noticePay'],
+    ['Ind. Término Contrato', 'earlyTerminationIndemnity'],
+    ['Horas Sobre Aviso', 'finalMonthExtras'],
+    ['Saldo Banco de Horas', 'finalMonthExtras'],
+    ['Desc.Sem.Rem.', 'finalMonthExtras'],
     ['FERLAS PR0PORCIONAIS', 'proportionalVacation'],
   ])('maps the earning "%s" to %s', (label, itemId) => {
     expect(parseLines('PROVENTOS', `${label} 100,00`)).toMatchObject([
@@ -96,6 +105,11 @@ describe('labels', () => {
   test.each([
     ['I.N.S.S.', 'inss'],
     ['1NSS s/ 13º', 'inssOnThirteenth'],
+    ['INSS S/13.SAL', 'inssOnThirteenth'],
+    ['113 Contribuição Previdência Complementar', null],
+    ['DESC. EMP. CRED. TRAB', 'payrollLoan'],
+    ['Pensão Alim. 30% Líquido', 'alimony'],
+    ['DSR Descontado', 'otherDeductions'],
     ['IRPF', 'incomeTax'],
     ['Imposto de Renda Décimo Terceiro', 'incomeTaxOnThirteenth'],
     ['Pensão Alimentícia 30%', 'alimony'],
@@ -132,6 +146,7 @@ describe('codes', () => {
     ['| 69.Aviso Prévio', '69'],
     ['13 SALARIO PROPORCIONAL', null],
     ['1/3 de férias', null],
+    ['116 Desconto de Valor Líquido de TRCT Quitado', '116'],
   ])('reads the code of "%s" as %s', (label, code) => {
     expect(parseLines(`${label} 100,00`)).toMatchObject([{ code }]);
   });

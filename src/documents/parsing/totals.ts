@@ -12,7 +12,7 @@ const SECTION_NAME = /^(?:(?:valor )?bruto|proventos|vencimentos|descontos|deduc
 const GROSS = /\bbruto\b|provent|vencim|credit|verbas|vantag|rendim|ganhos/;
 const DEDUCTIONS = /deduc|\bdesc|debit/;
 /** `Saldo de salário (líquido de faltas)` and `Total FGTS` are not totals of the document. */
-const OTHER_SUBJECT = /^saldo de|faltas|quitado|fgts|\bbase\b|ferias|\bhoras\b/;
+const OTHER_SUBJECT = /^saldo de|pensao|faltas|quitado|fgts|\bbase\b|ferias|\bhoras\b/;
 
 function getTotalNames({ label, amountWords }: Pair, section?: DocumentSection): TotalName[] {
   if (OTHER_SUBJECT.test(label)) return [];
