@@ -11,8 +11,12 @@ test('confirms lines that add up to all three totals', () => {
   expect(checkTotals(LINES, totals).status).toBe('confirmed');
 });
 
-test('confirms lines against the net alone', () => {
-  expect(checkTotals(LINES, { net: '1720.83' }).status).toBe('confirmed');
+test('confirms lines against two totals', () => {
+  expect(checkTotals(LINES, { gross: '1833.33', net: '1720.83' }).status).toBe('confirmed');
+});
+
+test('does not confirm from the net alone, which hides a dropped earning and an equal deduction', () => {
+  expect(checkTotals(LINES, { net: '1720.83' }).status).toBe('unverified');
 });
 
 test('reports a total that is one centavo off', () => {

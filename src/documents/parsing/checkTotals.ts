@@ -7,7 +7,7 @@ import {
 } from '../../engine';
 import type { DocumentSection } from '../documentItems';
 import { sumValues } from '../lineValues';
-import type { DocumentTotals, ParsedLine } from './parsedDocument';
+import { TOTAL_NAMES, type DocumentTotals, type ParsedLine } from './parsedDocument';
 
 export interface TotalMismatch {
   total: keyof DocumentTotals;
@@ -17,7 +17,7 @@ export interface TotalMismatch {
 }
 
 export interface TotalsCheck {
-  /** `unverified`: nothing disagrees, but the totals that were read do not cover both sections. */
+  /** `unverified`: nothing disagrees, but fewer than two of the three totals were read. */
   status: 'confirmed' | 'mismatch' | 'unverified';
   mismatches: TotalMismatch[];
 }
@@ -33,7 +33,7 @@ export function checkTotals(lines: SummedLine[], totals: DocumentTotals): Totals
   const gross = sumSection(lines, 'earning');
   const deductions = sumSection(lines, 'deduction');
   const sums = { gross, deductions, net: subtractMoney(gross, deductions) };
-  const mismatches = (['gross', 'deductions', 'net'] as const).flatMap((total) => {
+  const mismatches = TOTAL_NAMES.flatMap((total) => {
     const statedAmount = totals[total];
     const summedAmount = toDecimalString(sums[total]);
     return statedAmount === undefined || statedAmount === summedAmount
@@ -41,7 +41,8 @@ export function checkTotals(lines: SummedLine[], totals: DocumentTotals): Totals
       : [{ total, statedAmount, summedAmount }];
   });
   if (mismatches.length > 0) return { status: 'mismatch', mismatches };
-  const coversBothSections = Boolean(totals.net ?? (totals.gross && totals.deductions));
+  // The net alone would confirm a reading that lacks an earning and an equal deduction.
+  const coversBothSections = TOTAL_NAMES.filter((total) => totals[total]).length >= 2;
   return {
     status: coversBothSections && !isZeroMoney(gross) ? 'confirmed' : 'unverified',
     mismatches,

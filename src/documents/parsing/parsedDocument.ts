@@ -15,6 +15,8 @@ export interface ParsedLine {
 
 export type LineMapping = Pick<ParsedLine, 'mappedItemId' | 'section'>;
 
+export const TOTAL_NAMES = ['gross', 'deductions', 'net'] as const;
+
 export interface DocumentTotals {
   gross?: DecimalString;
   deductions?: DecimalString;

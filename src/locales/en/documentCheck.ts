@@ -84,7 +84,8 @@ export const documentCheck: Translation<typeof portuguese> = {
   totals: {
     confirmed: "The lines agree with the document's totals.",
     confirmedNet: "The lines agree with the document's totals: a net of {{net}}.",
-    unverified: 'There are no totals to confirm the reading. Compare each line with the document.',
+    unverified:
+      'There are too few totals to confirm the reading. Compare each line with the document.',
     mismatchTitle: 'The lines do not agree with the total',
     mismatch: {
       gross:

@@ -81,7 +81,7 @@ export const documentCheck = {
   totals: {
     confirmed: 'As linhas batem com os totais do documento.',
     confirmedNet: 'As linhas batem com os totais do documento: líquido de {{net}}.',
-    unverified: 'Não há totais para confirmar a leitura. Compare cada linha com o documento.',
+    unverified: 'Faltam totais para confirmar a leitura. Compare cada linha com o documento.',
     mismatchTitle: 'As linhas não batem com o total',
     mismatch: {
       gross:
