@@ -289,6 +289,22 @@ test('reads totals that are labelled by their section alone', () => {
   });
 });
 
+test("takes the only subtotal of a section for that section's total", () => {
+  const lines = ['Créditos', 'Férias 900,00', 'Subtotal 900,00', 'Débitos', 'Subtotal 50,00'];
+  expect(parseDocumentLines(lines).totals).toEqual({ gross: '900.00', deductions: '50.00' });
+});
+
+test('ignores several subtotals of one section', () => {
+  const lines = ['Créditos', 'Férias 900,00', 'Subtotal 900,00', '13º 50,00', 'Subtotal 50,00'];
+  expect(parseDocumentLines(lines).totals).toEqual({});
+});
+
+test('leaves out an FGTS fine that the totals do not include', () => {
+  expect(
+    parseItemIds('Férias 900,00', 'Multa 40% FGTS 400,00', 'Total bruto 900,00', 'Líquido 900,00'),
+  ).toEqual(['proportionalVacation']);
+});
+
 describe('contract fields', () => {
   test.each([
     ['Despedida sem justa causa, pelo empregador', 'withoutCause'],

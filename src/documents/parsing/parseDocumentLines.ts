@@ -1,7 +1,8 @@
+import { checkTotals } from './checkTotals';
 import { findContractFields } from './contractFields';
 import { mapRows, type MappedRow } from './mapRows';
 import { splitPairs } from './pairs';
-import type { ParsedDocument } from './parsedDocument';
+import type { DocumentTotals, ParsedDocument, ParsedLine } from './parsedDocument';
 import { findNameWords, redactLabel } from './personalData';
 import { findTableRows } from './tableRows';
 
@@ -13,6 +14,12 @@ function isRepetition(row: MappedRow, earlierRow: MappedRow): boolean {
     (row.code === earlierRow.code && row.label === earlierRow.label) ||
     (row.value === earlierRow.value && row.mappedItemId === earlierRow.mappedItemId)
   );
+}
+
+/** A statement may list the FGTS fine for information only: its totals then add up without it. */
+function omitInformativeFine(lines: ParsedLine[], totals: DocumentTotals): ParsedLine[] {
+  const otherLines = lines.filter(({ mappedItemId }) => mappedItemId !== 'fgtsFine');
+  return checkTotals(otherLines, totals).status === 'confirmed' ? otherLines : lines;
 }
 
 /**
@@ -33,5 +40,9 @@ export function parseDocumentLines(textLines: string[]): ParsedDocument {
       section,
     }));
   const otherPairs = pairs.filter((pair) => !rows.some((row) => row.text === pair.text));
-  return { lines, totals, contract: findContractFields(textLines, otherPairs) };
+  return {
+    lines: omitInformativeFine(lines, totals),
+    totals,
+    contract: findContractFields(textLines, otherPairs),
+  };
 }

@@ -2,9 +2,9 @@ import type { DocumentSection } from '../documentItems';
 import { isFormCode } from './formCodes';
 import { guessLabelSection } from './labelRules';
 import type { Pair } from './pairs';
-import type { DocumentTotals } from './parsedDocument';
+import { TOTAL_NAMES, type DocumentTotals } from './parsedDocument';
 import { hasPersonalData } from './personalData';
-import { parseTotals } from './totals';
+import { findSectionTotals, isSubtotal, parseTotals } from './totals';
 
 export interface TableRow extends Pair {
   /** The section of the heading above the row. `both` is a header with a column for each. */
@@ -21,7 +21,7 @@ const HEADING_FILLER =
 const FOOTER_HEADING = /^(?:bases?\b|informativ|informacoes|termo de (?:quitacao|homologacao))/;
 /** Amounts that are printed in or near the tables and are neither paid nor deducted. */
 const INFORMATIVE_LABEL =
-  /^(?:base|bc|b c|faixa|sub ?total|a transportar|(?:n |no |numero |deducao )?(?:de |por )?dependentes?)\b|\bbase (?:de )?(?:calc|inss|irrf|fgts)|\bsal\w* (?:de )?contr|^remuneracao|pensao.*(?:trct|fgts)|^(?!.*(?:multa|\b[24]0\b)).*\bf ?g ?t ?s\b|\b(?:recebi|declaro|importancia|quantia)\b/;
+  /^(?:base|bc|b c|faixa|a transportar|(?:n |no |numero |deducao )?(?:de |por )?dependentes?)\b|\bbase (?:de )?(?:calc|inss|irrf|fgts)|\bsal\w* (?:de )?contr|^remuneracao|pensao.*(?:trct|fgts)|^(?!.*(?:multa|\b[24]0\b)).*\bf ?g ?t ?s\b|\b(?:recebi|declaro|importancia|quantia)\b/;
 const SALARY_FIELD = /\b(?:salario|sal)(?: base| mensal| atual)?:?$/;
 
 function parseHeading({ label, code, amountWords }: Pair): TableRow['heading'] {
@@ -59,6 +59,7 @@ function isMoneyRow(pair: Pair, isInsideTable: boolean): boolean {
 export function findTableRows(pairs: Pair[]): { rows: TableRow[]; totals: DocumentTotals } {
   const rows: TableRow[] = [];
   const totals: DocumentTotals = {};
+  const subtotals: TableRow[] = [];
   let heading: TableRow['heading'];
   let precedingTotalCount = 0;
   let isInFooter = false;
@@ -67,8 +68,10 @@ export function findTableRows(pairs: Pair[]): { rows: TableRow[]; totals: Docume
   for (const pair of pairs) {
     const pairTotals = parseTotals(pair, heading === 'both' ? undefined : heading);
     const pairHeading = parseHeading(pair);
-    if (pairTotals) {
-      for (const name of ['gross', 'deductions', 'net'] as const) {
+    if (isSubtotal(pair)) {
+      subtotals.push({ ...pair, heading, precedingTotalCount });
+    } else if (pairTotals) {
+      for (const name of TOTAL_NAMES) {
         if (pairTotals[name]) totals[name] ??= pairTotals[name];
       }
       precedingTotalCount += 1;
@@ -89,5 +92,5 @@ export function findTableRows(pairs: Pair[]): { rows: TableRow[]; totals: Docume
       }
     }
   }
-  return { rows, totals };
+  return { rows, totals: { ...findSectionTotals(subtotals), ...totals } };
 }

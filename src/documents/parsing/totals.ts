@@ -1,15 +1,17 @@
-import type { DocumentSection } from '../documentItems';
+import { DOCUMENT_SECTIONS, type DocumentSection } from '../documentItems';
 import { parseAmount } from './amounts';
 import type { Pair } from './pairs';
 import type { DocumentTotals } from './parsedDocument';
 
 type TotalName = keyof DocumentTotals;
 
+const TOTAL_NAMES_BY_SECTION = { earning: 'gross', deduction: 'deductions' } as const;
+
 const NET =
   /\bliquido\b(?! (?:de )?\S*faltas)|(?:^|total |valor |saldo )a (?:receber|pagar)|\bliq\b/;
 const SUM = /^(?:valor )?(?:total|totais|tot|soma)\b|\b(?:total|totais) /;
 const SECTION_NAME = /^(?:(?:valor )?bruto|proventos|vencimentos|descontos|deducoes):?$/;
-const GROSS = /\bbruto\b|provent|vencim|credit|verbas|vantag|rendim|ganhos/;
+const GROSS = /\bbruto\b|provent|\bvenc|credit|verbas|vantag|rendim|ganhos/;
 const DEDUCTIONS = /deduc|\bdesc|debit/;
 /** `Saldo de salário (líquido de faltas)` and `Total FGTS` are not totals of the document. */
 const OTHER_SUBJECT = /^saldo de|pensao|faltas|quitado|fgts|\bbase\b|ferias|\bhoras\b/;
@@ -21,7 +23,7 @@ function getTotalNames({ label, amountWords }: Pair, section?: DocumentSection):
   if (GROSS.test(label)) return ['gross'];
   if (DEDUCTIONS.test(label)) return ['deductions'];
   if (amountWords.length > 1) return ['gross', 'deductions', 'net'];
-  return [section === 'deduction' ? 'deductions' : 'gross'];
+  return [TOTAL_NAMES_BY_SECTION[section ?? 'earning']];
 }
 
 /**
@@ -37,4 +39,21 @@ export function parseTotals(pair: Pair, section?: DocumentSection): DocumentTota
       .slice(0, amountWords.length)
       .map((name, index) => [name, parseAmount(amountWords[index] ?? '') ?? undefined]),
   );
+}
+
+export function isSubtotal({ label }: Pair): boolean {
+  return /^sub ?total\b/.test(label);
+}
+
+/** The only subtotal of a section is that section's total. */
+export function findSectionTotals(
+  subtotals: (Pair & { heading: DocumentSection | 'both' | undefined })[],
+): DocumentTotals {
+  const totals: DocumentTotals = {};
+  for (const section of DOCUMENT_SECTIONS) {
+    const [subtotal, ...otherSubtotals] = subtotals.filter(({ heading }) => heading === section);
+    const amount = parseAmount(subtotal?.amountWords.at(-1) ?? '');
+    if (amount && otherSubtotals.length === 0) totals[TOTAL_NAMES_BY_SECTION[section]] = amount;
+  }
+  return totals;
 }
