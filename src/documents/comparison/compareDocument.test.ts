@@ -304,6 +304,18 @@ test('losses come first and matches last', () => {
   expect(lines.slice(0, 3).map(({ status }) => status)).toEqual(['missing', 'higher', 'match']);
 });
 
+describe('a comparison stores no name', () => {
+  test.each([
+    ['115.1 Plano de saúde dep. JOANA DA SILVA', '115.1 Plano de saúde dep. …'],
+    ['95.1 Repasse a joana silva', '95.1 … a …'],
+    ['95.1 Joana Silva', '95.1 …'],
+  ])('from the row "%s"', (label, storedLabel) => {
+    const comparison = compare({ ...DISMISSAL, [label]: '80,00' });
+    expect(JSON.stringify(comparison)).not.toMatch(/joana|silva/i);
+    expect(comparison.lines[0]?.rawText).toBe(`${storedLabel} 80,00`);
+  });
+});
+
 describe('the FGTS fine', () => {
   test('is shown apart when no line maps to it', () => {
     expect(compare(DISMISSAL).fgtsFine).toMatchObject({ amount: '2400.00' });

@@ -8,6 +8,7 @@ import {
 import { getItemLabel } from '../../explanation';
 import type { DocLine, LineSeverity } from '../documentCheck';
 import { getLineLabel } from '../parsing/pairs';
+import { maskUnknownWords } from '../parsing/personalData';
 import type { ComparisonContext } from './context';
 import type { GroupedRow } from './groups';
 import { describeRow } from './notes/describeRow';
@@ -32,7 +33,8 @@ function getLabel(
 ): string {
   if (group) return t(`groups.${group.id}`);
   const itemLabel = itemId === null ? t('unnamedLine') : getItemLabel(itemId, language);
-  return id === itemId ? itemLabel : getLineLabel(lines[0]?.rawText ?? '') || itemLabel;
+  const lineLabel = maskUnknownWords(getLineLabel(lines[0]?.rawText ?? ''));
+  return id !== itemId && /[a-z]{2}/i.test(lineLabel) ? lineLabel : itemLabel;
 }
 
 function getOpenSeverity(row: Row, { isExplained }: Note): LineSeverity {
@@ -56,7 +58,7 @@ export function createDocLine(row: GroupedRow, context: ComparisonContext): DocL
     id,
     label: getLabel(row, context),
     rawText: row.lines
-      .map(({ rawText }) => rawText)
+      .map(({ rawText }) => maskUnknownWords(rawText))
       .filter(Boolean)
       .join('\n'),
     mappedItemId,

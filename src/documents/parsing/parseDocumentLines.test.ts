@@ -336,11 +336,13 @@ describe('personal data', () => {
     ['a repeated header', ['JOANA QUINTELA 3.000,00', 'Férias 10,00', 'JOANA QUINTELA 3.000,00']],
     ['a receipt', ['PROVENTOS', 'Eu, JOANA QUINTELA, recebi R$ 7.837,65']],
     ['an alimony line', ['100 Pensão Alimentícia - JOANA QUINTELA 300,00']],
+    ["a dependent's plan", ['115.1 Plano de saúde dep. JOANA QUINTELA 89,90']],
+    ['a spaced tax ID', ['DESCONTOS', 'Empréstimo 123 456 789 09 300,00']],
     ['a loan line', ['DESCONTOS', 'Empréstimo CPF 123.456.789-09 300,00']],
     ['an advance line', ['Nome: JOANA QUINTELA', 'DESCONTOS', 'Adiantamento Joana 300,00']],
   ])('does not survive from %s', (_, lines) => {
     expect(JSON.stringify(parseDocumentLines(lines))).not.toMatch(
-      /joana|quintela|aurora|acácias|123\.45|345\.678/i,
+      /joana|quintela|aurora|acácias|123.45|345\.678/i,
     );
   });
 });

@@ -3,7 +3,7 @@ import { findContractFields } from './contractFields';
 import { mapRows, type MappedRow } from './mapRows';
 import { splitPairs } from './pairs';
 import type { DocumentTotals, ParsedDocument, ParsedLine } from './parsedDocument';
-import { findNameWords, redactLabel } from './personalData';
+import { findNameWords, maskUnknownWords, redactLabel } from './personalData';
 import { findTableRows } from './tableRows';
 
 /** Two equal rows of one table are both real. With a total between them, the page is repeated. */
@@ -14,6 +14,15 @@ function isRepetition(row: MappedRow, earlierRow: MappedRow): boolean {
     (row.code === earlierRow.code && row.label === earlierRow.label) ||
     (row.value === earlierRow.value && row.mappedItemId === earlierRow.mappedItemId)
   );
+}
+
+function toParsedLine(row: MappedRow, nameWords: Set<string>): ParsedLine {
+  const { text, amountWords, code, mappedItemId, value, section } = row;
+  const redactedLabel = redactLabel(text, nameWords);
+  // The user needs the words of an unmapped label to choose its item. `createDocLine` masks them.
+  const label = mappedItemId === null ? redactedLabel : maskUnknownWords(redactedLabel);
+  const rawText = [label, ...amountWords].join(' ').trim();
+  return { rawText, code, mappedItemId, value, section };
 }
 
 /** A statement may list the FGTS fine for information only: its totals then add up without it. */
@@ -32,13 +41,7 @@ export function parseDocumentLines(textLines: string[]): ParsedDocument {
   const nameWords = findNameWords(textLines);
   const lines = mapRows(rows)
     .filter((row, _, allRows) => !allRows.some((earlierRow) => isRepetition(row, earlierRow)))
-    .map(({ text, amountWords, code, mappedItemId, value, section }) => ({
-      rawText: [redactLabel(text, nameWords), ...amountWords].join(' ').trim(),
-      code,
-      mappedItemId,
-      value,
-      section,
-    }));
+    .map((row) => toParsedLine(row, nameWords));
   const otherPairs = pairs.filter((pair) => !rows.some((row) => row.text === pair.text));
   return {
     lines: omitInformativeFine(lines, totals),

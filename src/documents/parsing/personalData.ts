@@ -1,5 +1,6 @@
 import { guessLabelSection } from './labelRules';
 import { normalizeText } from './normalizeText';
+import { isPayrollWord } from './payrollVocabulary';
 
 const NAME_FIELD =
   /\b(?:razao social(?:\/nome)?|nome(?! da entidade)(?: d[ao] \w+)?:?|(?:empregad[oa]r?|funcionari[oa]|colaboradora?|trabalhadora?|empresa):)[ :\d]*([a-z ]+)/g;
@@ -11,6 +12,10 @@ const IDENTIFIER = /\d{3}\D?\d{3}\D?\d{2}|\d{5}-\d{3}|\d{3}\.\d{5}/;
 /** What follows the label of an alimony line is the beneficiary. */
 const ALIMONY_LABEL = /^.*?\bpens\S*(?: alim\S*)?(?: (?:s\/|sobre) ?(?:13\S*|f[eé]rias))?/i;
 const MIN_NAME_WORD_LENGTH = 3;
+/** A tax ID that was printed or read with spaces. */
+const SPACED_IDENTIFIER = /\d{3}(?:[ .-]?\d){7,}/g;
+const MASK = '…';
+const REPEATED_MASK = /…(?:[ .]+(?:d[aeo]s? |e )?…)+/gi;
 
 /** The normalized words of every name that `lines` give in a labelled field, payroll terms aside. */
 export function findNameWords(lines: string[]): Set<string> {
@@ -45,4 +50,14 @@ export function redactLabel(text: string, nameWords: Set<string>): string {
           .some((part) => nameWords.has(part)),
     )
     .join(' ');
+}
+
+/** Replaces each word of `text` that is not payroll vocabulary, since any of them may be a name. */
+export function maskUnknownWords(text: string): string {
+  return text
+    .replace(SPACED_IDENTIFIER, MASK)
+    .replace(/[A-Za-zÀ-ÿ\u0300-\u036f]+/g, (word) =>
+      word.length < MIN_NAME_WORD_LENGTH || isPayrollWord(normalizeText(word)) ? word : MASK,
+    )
+    .replace(REPEATED_MASK, MASK);
 }
