@@ -230,6 +230,38 @@ describe('a note names', () => {
     });
   });
 
+  test('no accepted method for a whole month paid as 30/31', () => {
+    const amounts = { [BALANCE]: '2.903,23' };
+    expect(listProblems(amounts, { reason: 'justCause', endDate: '2026-07-31' })[0]).toMatchObject({
+      mappedItemId: 'salaryBalance',
+      severity: 'loss',
+    });
+  });
+
+  test('rounding, for 36 days at a day rate of R$ 83.33', () => {
+    expect(listProblems({ [NOTICE]: '2.999,88' }, { monthlySalary: '2500.00' })).toContainEqual(
+      expect.objectContaining({ severity: 'review', note: containing('arredondamento') }),
+    );
+  });
+
+  test('the days of a short notice at a rounded day rate', () => {
+    expect(listProblems({ [NOTICE]: '2.499,90' }, { monthlySalary: '2500.00' })).toContainEqual(
+      expect.objectContaining({ severity: 'loss', note: containing('equivale a 30 dias') }),
+    );
+  });
+
+  test('the hazard pay, not the salary, when only the hazard pay is missing', () => {
+    expect(listProblems(FINAL_MONTH, { reason: 'justCause', hazardPercent: 20 })[0]).toMatchObject({
+      note: containing('insalubridade'),
+    });
+  });
+
+  test('the higher pay of a notice that also equals a whole number of days', () => {
+    expect(listProblems({ ...DISMISSAL, [NOTICE]: '3.900,00' })).toMatchObject([
+      { note: containing('3.250,00') },
+    ]);
+  });
+
   test('the higher pay that a value implies', () => {
     expect(listProblems({ ...DISMISSAL, [NOTICE]: '3.840,00' })).toMatchObject([
       { status: 'higher', severity: 'review', note: containing('3.200,00') },

@@ -65,6 +65,7 @@ export const comparison: Translation<typeof portuguese> = {
     acknowledged: 'You recognized this deduction. It is left out of the difference.',
     groupMatch: 'The employer split these items another way, but the sum is the same.',
     groupHigher: 'Ask whether the part for the notice period is included.',
+    rounding: "The difference is a few centavos, which usually comes from the employer's rounding.",
     possiblyUnread:
       'First, look at the paper to see whether this line was left out of the reading.',
     equalUnmappedLine:
@@ -76,6 +77,8 @@ export const comparison: Translation<typeof portuguese> = {
     balanceMissing_one: 'The document does not pay 1 day of the last month.',
     balanceMissing_other:
       'The document does not pay the {{count}} days of the last month. See whether your payslip did.',
+    extraPayMissing:
+      'The document has no hazard or danger pay for the last month. Ask whether the salary balance includes it.',
     balanceByRealDays:
       'The employer divided by the {{monthDays}} days of the month, not by 30. That is the eSocial method, and it is accepted.',
     balanceDays_one:

@@ -62,6 +62,7 @@ export const comparison = {
     acknowledged: 'Você reconheceu este desconto. Ele não entra na diferença.',
     groupMatch: 'A empresa dividiu estes itens de outro jeito, mas a soma é a mesma.',
     groupHigher: 'Pergunte se a parte do aviso prévio está incluída.',
+    rounding: 'A diferença é de centavos e costuma vir do arredondamento da empresa.',
     possiblyUnread: 'Antes de tudo, veja no papel se esta linha ficou fora da leitura.',
     equalUnmappedLine:
       'Uma linha sem item tem este mesmo valor. Se for ela, volte e escolha o item.',
@@ -72,6 +73,8 @@ export const comparison = {
     balanceMissing_one: 'O documento não traz o pagamento de 1 dia do último mês.',
     balanceMissing_other:
       'O documento não traz o pagamento dos {{count}} dias do último mês. Veja se veio no holerite.',
+    extraPayMissing:
+      'O documento não traz a insalubridade ou periculosidade do último mês. Pergunte se ela está somada ao saldo de salário.',
     balanceByRealDays:
       'A empresa dividiu pelos {{monthDays}} dias do mês, e não por 30. É o método do eSocial, e é aceito.',
     balanceDays_one: 'O valor equivale a 1 dia; o cálculo conta {{paidDays}}. Confira as faltas.',

@@ -3,7 +3,7 @@ import type { ComparisonContext } from '../context';
 import { listContractDifferences } from '../contractDifferences';
 import type { GroupedRow } from '../groups';
 import { getStatus, type Row } from '../rows';
-import { isMatch } from '../tolerance';
+import { isMatch, isWithinRounding } from '../tolerance';
 import { describeDeduction } from './deductionNotes';
 import { describeEarning, describeImpliedPay } from './earningNotes';
 import { joinSentences, type Note } from './note';
@@ -53,6 +53,10 @@ function describeReadingDoubt(row: Row, context: ComparisonContext): string | un
 export function describeRow(row: GroupedRow, context: ComparisonContext): Note {
   const status = getStatus(row);
   if (status === 'match') return { text: row.group ? context.t('notes.groupMatch') : '' };
+  const hasBothAmounts = status === 'lower' || status === 'higher';
+  if (hasBothAmounts && isWithinRounding(row.documentAmount, row.appAmount)) {
+    return { text: context.t('notes.rounding'), isExplained: true };
+  }
   const { text, isExplained } = describeAmounts(row, context);
   const readingDoubt = status === 'missing' ? describeReadingDoubt(row, context) : undefined;
   const contractTexts = listContractDifferences(context)

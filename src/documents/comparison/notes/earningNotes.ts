@@ -1,7 +1,9 @@
 import {
   addMoney,
   countDaysInMonth,
+  DAYS_PER_MONTH,
   findItem,
+  getDayOfMonth,
   getMonth,
   getYear,
   parseMoney,
@@ -15,7 +17,7 @@ import { formatDate, formatMoney } from '../../../explanation';
 import type { ComparisonContext } from '../context';
 import { GROUP_ITEM_IDS } from '../groups';
 import { getStatus, sumDocumentItems, type Row } from '../rows';
-import { isMatch } from '../tolerance';
+import { isMatch, isWithinRounding } from '../tolerance';
 import { estimateImpliedPay, findImpliedCount } from './impliedValues';
 import { joinSentences, type Note } from './note';
 
@@ -32,12 +34,19 @@ export function describeImpliedPay(row: Row, { t, breakdown }: ComparisonContext
 }
 
 function describeBalance(row: Row, item: BalanceItem, { t, input }: ComparisonContext): Note {
-  const { paidDays } = item.operands.days;
-  if (getStatus(row) === 'missing') return { text: t('notes.balanceMissing', { count: paidDays }) };
+  const { contractDays, unpaidDays, paidDays } = item.operands.days;
+  if (getStatus(row) === 'missing') {
+    const key = item.id === 'salaryBalance' ? 'balanceMissing' : 'extraPayMissing';
+    return { text: t(`notes.${key}`, { count: paidDays }) };
+  }
   const monthlyAmount =
     item.id === 'salaryBalance' ? item.operands.salary : item.operands.extraPay.amount;
   const monthDays = countDaysInMonth(getYear(input.endDate), getMonth(input.endDate));
-  if (isMatch(prorateMoney(parseMoney(monthlyAmount), paidDays, monthDays), row.documentAmount)) {
+  const isWholeMonth =
+    contractDays === DAYS_PER_MONTH && getDayOfMonth(input.endDate) === monthDays;
+  const realDays = isWholeMonth ? monthDays - unpaidDays : paidDays;
+  const amountByRealDays = prorateMoney(parseMoney(monthlyAmount), realDays, monthDays);
+  if (isWithinRounding(amountByRealDays, row.documentAmount)) {
     return { text: t('notes.balanceByRealDays', { monthDays }), isExplained: true };
   }
   const impliedDays = findImpliedCount(row, paidDays);
@@ -64,7 +73,11 @@ function describeNotice(
   if (getStatus(row) === 'missing') return joinSentences(t('notes.noticeMissing'), ...entitlement);
   const impliedDays = findImpliedCount(row, paidDays);
   if (impliedDays === undefined) return describeImpliedPay(row, context);
-  return joinSentences(t('notes.noticeDays', { count: impliedDays }), ...entitlement);
+  return joinSentences(
+    t('notes.noticeDays', { count: impliedDays }),
+    ...entitlement,
+    impliedDays > paidDays && describeImpliedPay(row, context),
+  );
 }
 
 function describeTwelfths(
@@ -84,6 +97,7 @@ function describeTwelfths(
   return joinSentences(
     t('notes.twelfths', { impliedCount, count }),
     impliedCount < count && t('notes.twelfthsShort', { count: count - impliedCount }),
+    impliedCount > count && describeImpliedPay(row, context),
   );
 }
 

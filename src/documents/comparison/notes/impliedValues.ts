@@ -6,7 +6,7 @@ import {
   type Money,
 } from '../../../engine';
 import type { Row } from '../rows';
-import { isMatch } from '../tolerance';
+import { isWithinRounding } from '../tolerance';
 
 function estimateRatio({ appAmount, documentAmount }: Row): number {
   const toNumber = (amount: Money): number => Number(toDecimalString(amount));
@@ -18,7 +18,7 @@ export function findImpliedCount(row: Row, count: number): number | undefined {
   if (count === 0 || isZeroMoney(row.appAmount)) return undefined;
   const impliedCount = Math.round(estimateRatio(row) * count);
   const impliedAmount = prorateMoney(row.appAmount, impliedCount, count);
-  return impliedCount !== count && isMatch(impliedAmount, row.documentAmount)
+  return impliedCount !== count && isWithinRounding(impliedAmount, row.documentAmount)
     ? impliedCount
     : undefined;
 }
