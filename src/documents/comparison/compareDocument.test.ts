@@ -204,6 +204,13 @@ describe('an error is caught', () => {
     ]);
   });
 
+  test('a lost twelfth of vacation printed with its third, without calling the third missing', () => {
+    const changes = { [VACATION]: undefined, [VACATION_ON_NOTICE]: undefined, [THIRD]: undefined };
+    expect(
+      listProblems({ ...DISMISSAL, ...changes, '65 Férias proporcionais + 1/3': '1.000,00' }),
+    ).toMatchObject([{ status: 'lower', severity: 'loss', difference: '-333.33' }]);
+  });
+
   test('each unexplained deduction, on its own row', () => {
     expect(
       listProblems({ ...DISMISSAL, [UNIFORM]: '80,00', '115.2 Crachá': '15,00' }),
@@ -273,6 +280,12 @@ describe('a note names', () => {
     expect(listProblems({ ...amounts, [INSS_ON_THIRTEENTH]: '143,69' })).toMatchObject([
       { status: 'higher', note: containing('3.200,00') },
       { mappedItemId: 'inssOnThirteenth', severity: 'review' },
+    ]);
+  });
+
+  test('the time sheet, not an authorization, for deducted absences', () => {
+    expect(listProblems({ ...DISMISSAL, '115.1 Faltas': '200,00' })).toMatchObject([
+      { note: containing('seu ponto') },
     ]);
   });
 

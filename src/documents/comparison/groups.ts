@@ -1,7 +1,14 @@
 import { findItem, sumMoney, type Money, type TerminationBreakdown } from '../../engine';
 import type { DocumentItemId, DocumentSection } from '../documentItems';
-import { normalizeText } from '../parsing/normalizeText';
-import { getStatus, ITEMIZED_DEDUCTION_IDS, toNetAmount, type Row } from './rows';
+import { INCLUDED_THIRD, NEGATIVE_BALANCE } from '../parsing/labelRules';
+import {
+  getStatus,
+  hasLabel,
+  isAbsenceDeduction,
+  ITEMIZED_DEDUCTION_IDS,
+  toNetAmount,
+  type Row,
+} from './rows';
 
 export type GroupId =
   | 'thirteenth'
@@ -27,6 +34,8 @@ interface Group {
   hasRow: (row: Row) => boolean;
   /** All its items are proportional to the pay, so a higher sum can still include an absent part. */
   isProportionalToPay?: boolean;
+  /** Whether the document's labels say that it prints the items together, whatever their sum. */
+  isPrintedTogether?: (rows: Row[]) => boolean;
 }
 
 const THIRTEENTH: DocumentItemId[] = ['thirteenthSalary', 'thirteenthOnNotice'];
@@ -44,8 +53,8 @@ function hasItem(...itemIds: DocumentItemId[]): Group['hasRow'] {
   return ({ itemId }) => itemId !== null && itemIds.includes(itemId);
 }
 
-function hasLabel({ lines }: Row, pattern: RegExp): boolean {
-  return lines.some(({ rawText }) => pattern.test(normalizeText(rawText)));
+function isThirdIncluded(rows: Row[]): boolean {
+  return rows.some(({ lines }) => lines.some((line) => hasLabel(line, INCLUDED_THIRD)));
 }
 
 /** Smaller groups come first, so that an error outside them stays on its own row. */
@@ -80,12 +89,17 @@ function listGroups({ items }: TerminationBreakdown): Group[] {
       isProportionalToPay: true,
     },
     { id: 'vacation', section: 'earning', hasRow: hasItem(...VACATION) },
-    { id: 'vacationWithThird', section: 'earning', hasRow: hasItem(...VACATION, 'vacationThird') },
+    {
+      id: 'vacationWithThird',
+      section: 'earning',
+      hasRow: hasItem(...VACATION, 'vacationThird'),
+      isPrintedTogether: isThirdIncluded,
+    },
     { id: 'finalMonth', section: 'earning', hasRow: hasItem(...FINAL_MONTH) },
     {
       id: 'balanceLessAbsences',
       section: 'earning',
-      hasRow: (row) => row.itemId === 'salaryBalance' || hasLabel(row, /\bfaltas?\b/),
+      hasRow: (row) => row.itemId === 'salaryBalance' || row.lines.some(isAbsenceDeduction),
     },
     {
       id: 'enteredDeductions',
@@ -99,7 +113,7 @@ function listGroups({ items }: TerminationBreakdown): Group[] {
       section: 'deduction',
       hasRow: (row) =>
         row.itemId === null
-          ? hasLabel(row, /ajuste|saldo (?:dev|neg)|insuficien/)
+          ? row.lines.some((line) => hasLabel(line, NEGATIVE_BALANCE))
           : findItem(items, row.itemId)?.cap !== undefined,
     },
   ];
@@ -131,7 +145,9 @@ function applyGroup(rows: GroupedRow[], group: Group): GroupedRow[] {
   const mergedStatus = getStatus(mergedRow);
   const mayIncludeAbsentPart =
     group.isProportionalToPay && mergedStatus === 'higher' && openStatuses.includes('missing');
-  if (mergedStatus !== 'match' && !mayIncludeAbsentPart) return rows;
+  const isMerged =
+    mergedStatus === 'match' || mayIncludeAbsentPart || group.isPrintedTogether?.(members);
+  if (!isMerged) return rows;
   return rows.flatMap((row) => {
     if (row === members[0]) return mergedRow;
     return members.includes(row) ? [] : row;

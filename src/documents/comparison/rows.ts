@@ -16,6 +16,8 @@ import {
   type DocumentSection,
 } from '../documentItems';
 import { sumValues } from '../lineValues';
+import { ABSENCE } from '../parsing/labelRules';
+import { normalizeText } from '../parsing/normalizeText';
 import type { LineMapping, ParsedLine } from '../parsing/parsedDocument';
 import { isAbove, isMatch } from './tolerance';
 
@@ -102,6 +104,14 @@ export function sumDocumentItems(lines: ParsedLine[], itemIds: readonly Document
   return sumValues(
     lines.filter(({ mappedItemId }) => mappedItemId && itemIds.includes(mappedItemId)),
   );
+}
+
+export function hasLabel({ rawText }: ParsedLine, pattern: RegExp): boolean {
+  return pattern.test(normalizeText(rawText));
+}
+
+export function isAbsenceDeduction(line: ParsedLine): boolean {
+  return line.section === 'deduction' && hasLabel(line, ABSENCE);
 }
 
 /** The items that a correct document lists. */

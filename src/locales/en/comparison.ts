@@ -64,6 +64,8 @@ export const comparison: Translation<typeof portuguese> = {
   notes: {
     acknowledged: 'You recognized this deduction. It is left out of the difference.',
     groupMatch: 'The employer split these items another way, but the sum is the same.',
+    groupWithThird:
+      'The document adds the one-third to the vacation. Ask how many twelfths and which pay were used.',
     groupHigher: 'Ask whether the part for the notice period is included.',
     rounding: "The difference is a few centavos, which usually comes from the employer's rounding.",
     possiblyUnread:
@@ -127,6 +129,8 @@ export const comparison: Translation<typeof portuguese> = {
     enteredEarning:
       "The calculation uses the amount you entered. Compare it with the month's time sheet and commissions.",
     extraEarning: {
+      familyAllowance:
+        'You entered no children for the family allowance. It does not change the other items.',
       unmapped:
         'The calculation has no such payment. If it is one of its items, go back and choose the item.',
       finalMonthExtras:
@@ -158,6 +162,8 @@ export const comparison: Translation<typeof portuguese> = {
     earlyEndLiability:
       'The employer may only charge a loss that it can prove, up to {{cap}}. Ask for that proof.',
     extraDeduction: {
+      absence:
+        "Compare it with your time sheet. An unjustified absence costs the day, and may cost that week's rest day.",
       alimony: 'You entered no alimony. Compare it with the court order or agreement.',
       thirteenthAdvance: 'Check that you received this advance on the 13th salary this year.',
       salaryAdvance: 'Check in your bank statement that you received this advance.',

@@ -61,6 +61,8 @@ export const comparison = {
   notes: {
     acknowledged: 'Você reconheceu este desconto. Ele não entra na diferença.',
     groupMatch: 'A empresa dividiu estes itens de outro jeito, mas a soma é a mesma.',
+    groupWithThird:
+      'O documento soma o 1/3 às férias. Pergunte quantos avos e qual remuneração foram usados.',
     groupHigher: 'Pergunte se a parte do aviso prévio está incluída.',
     rounding: 'A diferença é de centavos e costuma vir do arredondamento da empresa.',
     possiblyUnread: 'Antes de tudo, veja no papel se esta linha ficou fora da leitura.',
@@ -117,6 +119,8 @@ export const comparison = {
     enteredEarning:
       'O cálculo usa o valor que você informou. Compare com o ponto e as comissões do mês.',
     extraEarning: {
+      familyAllowance:
+        'Você não informou filhos para o salário-família. Ele não muda as outras verbas.',
       unmapped:
         'O cálculo não tem este pagamento. Se for um dos itens dele, volte e escolha o item.',
       finalMonthExtras:
@@ -147,6 +151,8 @@ export const comparison = {
     earlyEndLiability:
       'A empresa só pode cobrar o prejuízo que comprovar, até {{cap}}. Peça essa comprovação.',
     extraDeduction: {
+      absence:
+        'Compare com o seu ponto. Falta sem justificativa desconta o dia e pode descontar o descanso da semana.',
       alimony: 'Você não informou pensão. Compare com a decisão judicial ou o acordo.',
       thirteenthAdvance: 'Confira se você recebeu este adiantamento do 13º neste ano.',
       salaryAdvance: 'Confira no seu extrato se você recebeu este adiantamento.',

@@ -1,7 +1,7 @@
 import { findItem, type ItemOf } from '../../../engine';
 import { formatMoney } from '../../../explanation';
 import type { ComparisonContext } from '../context';
-import { getStatus, type Row } from '../rows';
+import { getStatus, isAbsenceDeduction, type Row } from '../rows';
 import { findImpliedCount } from './impliedValues';
 import { joinSentences } from './note';
 
@@ -24,6 +24,7 @@ function describeExtraDeduction({ itemId, lines }: Row, context: ComparisonConte
   if (liabilityCap && lines.some(({ rawText }) => /\b480\b(?![.,]\d)|indeniz/i.test(rawText))) {
     return t('notes.earlyEndLiability', { cap: formatMoney(liabilityCap.amount) });
   }
+  if (lines.some(isAbsenceDeduction)) return t('notes.extraDeduction.absence');
   switch (itemId) {
     case 'alimony':
     case 'thirteenthAdvance':

@@ -15,6 +15,7 @@ function describeExtraEarning({ itemId }: Row, { t }: ComparisonContext): string
       return t('notes.extraEarning.unmapped');
     case 'finalMonthExtras':
     case 'extraPayBalance':
+    case 'familyAllowance':
     case 'accruedVacation':
       return t(`notes.extraEarning.${itemId}`);
     default:
@@ -24,6 +25,7 @@ function describeExtraEarning({ itemId }: Row, { t }: ComparisonContext): string
 
 function describeAmounts(row: GroupedRow, context: ComparisonContext): Note {
   const { itemId, section, group } = row;
+  if (group?.id === 'vacationWithThird') return { text: context.t('notes.groupWithThird') };
   if (group) {
     return {
       text: joinSentences(describeImpliedPay(row, context), context.t('notes.groupHigher')),
