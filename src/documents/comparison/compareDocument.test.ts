@@ -220,10 +220,38 @@ describe('an error is caught', () => {
     ]);
   });
 
+  test('income tax on exempt earnings', () => {
+    expect(listProblems({ ...DISMISSAL, '114.1 IRRF': '150,00' })).toMatchObject([
+      { status: 'extra', severity: 'loss' },
+    ]);
+  });
+
   test('INSS charged on the notice', () => {
     expect(listProblems({ ...DISMISSAL, [INSS]: '515,51' })).toMatchObject([
       { status: 'higher', severity: 'loss', note: containing('o cálculo dá R$ 112,50') },
     ]);
+  });
+});
+
+describe("a tax that is right for the document's own lines is no loss", () => {
+  test.each<[string, Amounts]>([
+    ['with a taxed bonus', { '52 Gratificação': '100,00', [INSS]: '120,00' }],
+    [
+      'with extras and absences',
+      { '51 Comissões': '300,00', '115.1 Faltas': '200,00', [INSS]: '120,00' },
+    ],
+    [
+      'on one line with the tax on the 13th',
+      { '51 Comissões': '100,00', [INSS]: '253,19', [INSS_ON_THIRTEENTH]: undefined },
+    ],
+  ])('%s', (_, changes) => {
+    expect(listProblems({ ...DISMISSAL, ...changes })).toContainEqual(
+      expect.objectContaining({
+        mappedItemId: 'inss',
+        severity: 'review',
+        note: containing('certo'),
+      }),
+    );
   });
 });
 

@@ -40,7 +40,8 @@ function getLabel(
 function getOpenSeverity(row: Row, { isExplained }: Note): LineSeverity {
   const isShortfall = isAbove(ZERO_MONEY, toNetAmount(getDifference(row), row.section));
   // Most documents have advances and benefits that the user did not enter.
-  return isShortfall && !isExplained && getStatus(row) !== 'extra' ? 'loss' : 'review';
+  const mayBeUnentered = getStatus(row) === 'extra' && !isTaxItem(row.itemId);
+  return isShortfall && !isExplained && !mayBeUnentered ? 'loss' : 'review';
 }
 
 function toOptionalAmount(amount: Money): DecimalString | null {

@@ -23,7 +23,10 @@ const ADVANCE = /\badiant|\badi?a?n?to\b|\badt\b|\bantecipacao/;
 /** Field 99 of the form, which pays back the deductions that exceed the earnings. */
 export const NEGATIVE_BALANCE = /ajuste|saldo (?:dev|neg)|insuficien|estouro/;
 export const ABSENCE = /\bfaltas?\b|\batrasos?\b|\bdsr\b/;
-export const REFUND = /reembols|devolu|restitui|ressarc|estorno/;
+/** Pay that is none of the calculated items, and that may be taxed with the salary. */
+export const BONUS =
+  /gratif|gorjeta|premio|bonus|bonific|quebra|matern|[aiq]u?enio|tempo de serv|diferenca/;
+const REFUND = /reembols|devolu|restitui|ressarc|estorno/;
 
 /** The first rule that matches wins. */
 const EARNING_RULES: LabelRule[] = [
@@ -76,14 +79,9 @@ const EARNING_RULES: LabelRule[] = [
     ],
     itemId: 'finalMonthExtras',
   },
+  { patterns: [BONUS], itemId: null },
   {
-    patterns: [
-      /gratif|gorjeta|premio|bonus|bonific|\bp[lp]r\b|particip|ajuda|auxilio|abono|diaria|quebra/,
-    ],
-    itemId: null,
-  },
-  {
-    patterns: [/matern|[aiq]u?enio|tempo de serv|diferenca|outras verbas|indenizacao/],
+    patterns: [/\bp[lp]r\b|particip|ajuda|auxilio|abono|diaria|outras verbas|indenizacao/],
     itemId: null,
   },
   {

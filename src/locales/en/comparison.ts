@@ -145,7 +145,9 @@ export const comparison: Translation<typeof portuguese> = {
     taxFollows: {
       finalMonth: "This tax only follows from the difference in the last month's pay.",
       thirteenth: 'This tax only follows from the difference in the 13th salary.',
-      alimony: 'This tax only follows from the difference in alimony.',
+      otherLines:
+        "This tax is right once the document's other lines are counted, such as bonuses, absences or alimony.",
+      sum: "Together, the tax on the month and on the 13th salary are right for the document's amounts.",
     },
     taxTableOutdated: 'The table may have changed since this version of the app.',
     taxOnBase: 'On the {{base}} in the document, the calculation gives {{tax}}.',

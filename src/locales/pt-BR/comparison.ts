@@ -135,7 +135,9 @@ export const comparison = {
     taxFollows: {
       finalMonth: 'Este imposto só acompanha a diferença no pagamento do último mês.',
       thirteenth: 'Este imposto só acompanha a diferença no 13º.',
-      alimony: 'Este imposto só acompanha a diferença na pensão alimentícia.',
+      otherLines:
+        'Este imposto está certo quando se contam as outras linhas do documento, como gratificações, faltas ou pensão.',
+      sum: 'Somando o imposto do mês e o do 13º, o total está certo para os valores do documento.',
     },
     taxTableOutdated: 'A tabela pode ter mudado depois desta versão do app.',
     taxOnBase: 'Sobre os {{base}} do documento, o cálculo dá {{tax}}.',
