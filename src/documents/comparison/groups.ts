@@ -140,13 +140,13 @@ function mergeRows({ id, section }: Group, rows: Row[]): GroupedRow {
 function applyGroup(rows: GroupedRow[], group: Group): GroupedRow[] {
   const members = rows.filter((row) => listParts(row).every(group.hasRow));
   const openStatuses = members.map(getStatus).filter((status) => status !== 'match');
-  if (openStatuses.length < 2) return rows;
+  const isPrintedTogether = group.isPrintedTogether?.(members) ?? false;
+  if (openStatuses.length < (isPrintedTogether ? 1 : 2)) return rows;
   const mergedRow = mergeRows(group, members.flatMap(listParts));
   const mergedStatus = getStatus(mergedRow);
   const mayIncludeAbsentPart =
     group.isProportionalToPay && mergedStatus === 'higher' && openStatuses.includes('missing');
-  const isMerged =
-    mergedStatus === 'match' || mayIncludeAbsentPart || group.isPrintedTogether?.(members);
+  const isMerged = mergedStatus === 'match' || mayIncludeAbsentPart || isPrintedTogether;
   if (!isMerged) return rows;
   return rows.flatMap((row) => {
     if (row === members[0]) return mergedRow;
