@@ -1,5 +1,7 @@
-import acceptance from '../../test/fixtures/cases/acceptance.json';
-import knownFaults from '../../test/fixtures/cases/known-faults.json';
+import * as fc from 'fast-check';
+
+import { calcInputArbitrary, PROPERTY_OPTIONS } from '../../test/support/calcInputArbitraries';
+import { getAmounts } from '../../test/support/calcInputs';
 import { calculateBreakdown, validateInput, type CalcInput } from '../engine';
 import { createDefaultValues } from './formValues';
 import { createPrefilledValues } from './prefillValues';
@@ -7,22 +9,17 @@ import { readInput } from './readInput';
 
 const CURRENT_DATE = '2027-01-10';
 
-describe('a case written into a form and read back', () => {
-  it.each([...acceptance.cases, ...knownFaults.cases])('$description', ({ input, expected }) => {
-    const values = createPrefilledValues(input as CalcInput, CURRENT_DATE);
+it('calculates the same amounts from any input written into a form and read back', () => {
+  fc.assert(
+    fc.property(calcInputArbitrary, (input) => {
+      const values = createPrefilledValues(input, CURRENT_DATE);
 
-    const { items, gross, net } = calculateBreakdown(readInput(values) as CalcInput);
+      const breakdown = calculateBreakdown(readInput(values) as CalcInput);
 
-    const amounts: Record<string, string> = {
-      ...Object.fromEntries(items.map(({ id, amount }) => [id, amount])),
-      gross,
-      net,
-    };
-    const expectedIds = Object.keys(expected);
-    expect(Object.fromEntries(expectedIds.map((id) => [id, amounts[id] ?? '0.00']))).toEqual(
-      expected,
-    );
-  });
+      expect(getAmounts(breakdown)).toEqual(getAmounts(calculateBreakdown(input)));
+    }),
+    PROPERTY_OPTIONS,
+  );
 });
 
 describe('readInput', () => {

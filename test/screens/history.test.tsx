@@ -3,7 +3,12 @@ import { fireEventAsync, screen, within } from '@testing-library/react-native';
 
 import { MAX_ENTRY_COUNT } from '../../src/services/storage/historyStorage';
 import { openTab, pressButton, pressControl } from '../support/actions';
-import { calculateTermination, getField, getItemRow } from '../support/calculators';
+import {
+  calculateTermination,
+  calculateTerminationWithAdvance,
+  getField,
+  getItemRow,
+} from '../support/calculators';
 import {
   createSummaryRecords,
   findFormatOneKey,
@@ -249,6 +254,20 @@ describe('an entry', () => {
 
     expect(getField('Admissão')).toHaveDisplayValue('15/03/2024');
     expect(getField('Saldo do FGTS')).toHaveDisplayValue('R$ 6.000,00');
+  });
+
+  test('keeps the inputs of the collapsed group through a relaunch', async () => {
+    await renderProApp();
+    await calculateTerminationWithAdvance('417,35');
+    await pressButton('Salvar');
+    await confirmSave();
+    await reopenHistory();
+    await openEntry('Rescisão de 15/06/2026');
+
+    await pressButton('Novo cálculo com estes dados');
+    await pressButton('Adicionais, médias e descontos');
+
+    expect(getField('Vale já recebido')).toHaveDisplayValue('R$ 417,35');
   });
 
   test('that is damaged says so and does not open', async () => {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressButton } from '../support/actions';
-import { calculateTermination } from '../support/calculators';
+import { calculateTermination, calculateTerminationWithAdvance } from '../support/calculators';
 import { renderProApp } from '../support/renderApp';
 
 async function pressReportButton(exportReport: jest.Mock) {
@@ -20,6 +20,17 @@ test('exports the result on the screen', async () => {
     fileName: 'acerto-certo-rescisao-2026-06-16.pdf',
     title: 'Memória de cálculo: Rescisão',
   });
+});
+
+test('prints an input of the collapsed group before the items', async () => {
+  const exportReport = jest.fn();
+  await renderProApp({ reportExporter: { exportReport } });
+  await calculateTerminationWithAdvance('417,35');
+
+  await pressButton('Relatório PDF');
+
+  const [inputsHtml] = exportReport.mock.calls[0][0].html.split('<article');
+  expect(inputsHtml).toContain('R$ 417,35');
 });
 
 test('a failure shows a message and keeps the result', async () => {

@@ -53,6 +53,14 @@ export async function calculateTermination(overrides: Record<string, string> = {
   await pressButton('Calcular');
 }
 
+/** Acceptance check 1 with a salary advance, which is a field of the collapsed group. */
+export async function calculateTerminationWithAdvance(advance: string) {
+  await openCalculator('Rescisão');
+  await pressButton('Adicionais, médias e descontos');
+  await pasteInFields({ ...CHECK_ONE_FIELDS, 'Vale já recebido': advance });
+  await pressButton('Calcular');
+}
+
 /** The collapsed row of a result item, which holds its label, caption and amount. */
 export function getItemRow(label: string | RegExp) {
   return screen.getByRole('button', { name: label });
