@@ -5,10 +5,9 @@ import { TextInput, type TextInputProps } from 'react-native-paper';
 
 import type { IconName } from '../../constants/icons';
 import { MIN_TOUCH_SIZE, RADIUS } from '../../constants/spacing';
-import { TYPE_SCALE } from '../../constants/typography';
 
-/** The floating label has one line, which must fit a 320 dp screen. */
-const MAX_FONT_SCALE = 1.3;
+/** The text and the label of an input have one line each, which must fit a 320 dp screen. */
+export const INPUT_MAX_FONT_SCALE = 1.3;
 
 export interface InputAction {
   icon: IconName;
@@ -16,14 +15,13 @@ export interface InputAction {
   onPress: () => void;
 }
 
-interface OutlinedInputProps extends Omit<TextInputProps, 'label' | 'right'> {
-  label?: string;
+export interface OutlinedInputProps extends Omit<TextInputProps, 'label' | 'right'> {
   /** An icon button at the end of the input. */
   action?: InputAction;
 }
 
-/** Paper's outlined input. Keyboards neither correct nor autofill what is typed in it. */
-export function OutlinedInput({ action, style, ...inputProps }: OutlinedInputProps): ReactElement {
+/** Paper's outlined input, unlabeled. Keyboards neither correct nor autofill what is typed in it. */
+export function OutlinedInput({ action, ...inputProps }: OutlinedInputProps): ReactElement {
   const { t } = useTranslation('forms');
   const returnKeyLabel = t(
     inputProps.returnKeyType === 'next' ? 'returnKey.next' : 'returnKey.done',
@@ -31,13 +29,11 @@ export function OutlinedInput({ action, style, ...inputProps }: OutlinedInputPro
   return (
     <TextInput
       mode="outlined"
-      aria-label={inputProps.label}
       autoComplete="off"
       autoCorrect={false}
       // The iOS number pad has no return key, and the button that replaces it defaults to English.
       inputAccessoryViewButtonLabel={returnKeyLabel}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[styles.input, style]}
+      maxFontSizeMultiplier={INPUT_MAX_FONT_SCALE}
       outlineStyle={styles.outline}
       right={
         action && (
@@ -56,8 +52,6 @@ export function OutlinedInput({ action, style, ...inputProps }: OutlinedInputPro
 }
 
 const styles = StyleSheet.create({
-  // Leaves room above a capital for its accent.
-  input: { lineHeight: TYPE_SCALE.bodyLarge.lineHeight },
   outline: { borderRadius: RADIUS.tag },
   action: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, borderRadius: MIN_TOUCH_SIZE / 2 },
 });

@@ -7,10 +7,7 @@ import { useAppTheme } from '../../hooks/useAppTheme';
 import { AppIcon } from '../layouts/AppIcon';
 import { AppText } from '../layouts/AppText';
 import { ChoiceDialog, type Choice } from '../modals/ChoiceDialog';
-
-/** The measures of Paper's outlined input. */
-const INPUT_HEIGHT = 56;
-const LABEL_OFFSET = 9;
+import { FloatingLabel, LABEL_OFFSET, LABELED_INPUT_HEIGHT } from './FloatingLabel';
 
 interface SelectInputProps<Value> {
   label: string;
@@ -51,30 +48,25 @@ export function SelectInput<Value>({
           <AppIcon name="menu-down" />
         </View>
       </TouchableRipple>
-      <View aria-hidden style={[styles.label, { backgroundColor: colors.background }]}>
-        <AppText variant="bodySmall" color="secondaryText" maxFontSizeMultiplier={1.3}>
-          {label}
-        </AppText>
-      </View>
+      <FloatingLabel text={label} />
       {isOpen && <ChoiceDialog title={label} onDismiss={() => setIsOpen(false)} {...dialogProps} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  outline: { marginTop: LABEL_OFFSET, borderWidth: 1, borderRadius: RADIUS.tag },
+  outline: {
+    marginTop: LABEL_OFFSET,
+    minHeight: LABELED_INPUT_HEIGHT,
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderRadius: RADIUS.tag,
+  },
   content: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: INPUT_HEIGHT,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
   text: { flex: 1 },
-  label: {
-    position: 'absolute',
-    left: SPACING.md,
-    paddingHorizontal: SPACING.xs,
-    pointerEvents: 'none',
-  },
 });

@@ -9,7 +9,8 @@ import { useFieldError } from '../../hooks/useFormSelector';
 import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { HelpDialog } from '../modals/HelpDialog';
 import { FieldMessage } from './FieldMessage';
-import { OutlinedInput, type InputAction } from './OutlinedInput';
+import { LabeledInput } from './LabeledInput';
+import type { InputAction } from './OutlinedInput';
 
 export interface FieldProps<Name extends TextFieldName> {
   name: Name;
@@ -68,7 +69,7 @@ export function TextField({
 
   return (
     <View>
-      <OutlinedInput
+      <LabeledInput
         label={label}
         value={field.value}
         placeholder={placeholder}

@@ -2,11 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useAppTheme } from '../../hooks/useAppTheme';
 import { useHistoryErrorText } from '../../hooks/useHistoryErrorText';
 import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { FieldMessage } from '../forms/FieldMessage';
-import { OutlinedInput } from '../forms/OutlinedInput';
+import { LabeledInput } from '../forms/LabeledInput';
 import { ActionButton } from '../layouts/ActionButton';
 import { AppDialog } from '../modals/AppDialog';
 
@@ -28,7 +27,6 @@ export function LabelDialog({
   onClose,
 }: LabelDialogProps): ReactElement {
   const { t } = useTranslation(['history', 'common']);
-  const { colors } = useAppTheme();
   const getErrorText = useHistoryErrorText();
   const [label, setLabel] = useState(initialLabel);
   const [errorText, setErrorText] = useState<string>();
@@ -60,14 +58,14 @@ export function LabelDialog({
       }
     >
       <View>
-        <OutlinedInput
+        <LabeledInput
           label={t('label.field')}
           value={label}
           error={isEmpty && errorText !== undefined}
           maxLength={MAX_LABEL_LENGTH}
           selectTextOnFocus
           returnKeyType="done"
-          style={{ backgroundColor: colors.surface }}
+          background="surface"
           onChangeText={changeLabel}
           onSubmitEditing={submitLabel}
         />
