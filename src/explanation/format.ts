@@ -28,9 +28,9 @@ export function formatMoney(amount: DecimalString): string {
   return `${isNegative ? '−' : ''}R$ ${groupedDigits},${fractionDigits.padEnd(2, '0')}`;
 }
 
-/** Keeps a line from breaking between "R$" and its number. */
-export function bindCurrencySymbols(text: string): string {
-  return text.replaceAll('R$ ', 'R$\u00A0');
+/** Keeps a line from breaking between "R$", "§" or "art." and its number. */
+export function bindSymbols(text: string): string {
+  return text.replace(/(R\$|§|\bart\.) (?=\d)/g, '$1\u00A0');
 }
 
 export function formatDecimal(value: DecimalString): string {

@@ -3,7 +3,7 @@ export type { Calculation } from './calculation';
 export { explainBreakdown, type ExplainOptions } from './explainBreakdown';
 export { explainValidationError } from './explainValidationError';
 export {
-  bindCurrencySymbols,
+  bindSymbols,
   formatDate,
   formatDayAndMonth,
   formatMoney,

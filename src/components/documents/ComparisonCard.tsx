@@ -6,7 +6,6 @@ import type { IconName } from '../../constants/icons';
 import { RADIUS, SPACING } from '../../constants/spacing';
 import { TONE_STYLES, type Tone } from '../../constants/tones';
 import { canAcknowledge, type DocLine, type LineSeverity, type LineStatus } from '../../documents';
-import { bindCurrencySymbols } from '../../explanation';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { ActionButton } from '../layouts/ActionButton';
 import { AppText } from '../layouts/AppText';
@@ -59,7 +58,7 @@ export function ComparisonCard({ line, onToggleAcknowledged }: ComparisonCardPro
           {!isSettled && (
             <AppText variant="titleSmall">{`${t('comparison.whatToCheck')}\n`}</AppText>
           )}
-          {bindCurrencySymbols(line.note)}
+          {line.note}
         </AppText>
       )}
       {onToggleAcknowledged && canAcknowledge(line) && (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Comparison } from '../../documents';
-import { bindCurrencySymbols, formatMoney } from '../../explanation';
+import { formatMoney } from '../../explanation';
 import { AppText } from '../layouts/AppText';
 import { Notice } from '../layouts/Notice';
 import { SectionTitle } from '../layouts/SectionTitle';
@@ -29,7 +29,7 @@ export function ComparisonView({
   return (
     <>
       <SummaryCard overline={headline.title} headline={headline.amountText}>
-        <AppText color="onHeader">{bindCurrencySymbols(headline.caption)}</AppText>
+        <AppText color="onHeader">{headline.caption}</AppText>
       </SummaryCard>
       {warnings.map((warning) => (
         <Notice key={warning} tone="warning" text={warning} />

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import type { IconName } from '../../constants/icons';
 import { RADIUS, SPACING } from '../../constants/spacing';
 import { TONE_STYLES, type Tone } from '../../constants/tones';
-import { bindCurrencySymbols } from '../../explanation';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
@@ -31,7 +30,7 @@ export function Notice({ tone, text, title, icon, children }: NoticeProps): Reac
             {title}
           </AppText>
         )}
-        <AppText color={foreground}>{bindCurrencySymbols(text)}</AppText>
+        <AppText color={foreground}>{text}</AppText>
         {children && <View style={styles.actions}>{children}</View>}
       </View>
     </View>

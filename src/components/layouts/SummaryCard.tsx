@@ -19,8 +19,9 @@ interface SummaryCardProps {
 /** The blue card with the one figure that a screen is about. */
 export function SummaryCard({ overline, headline, children }: SummaryCardProps): ReactElement {
   const { colors } = useAppTheme();
-  const { width } = useWindowDimensions();
-  const fitsLargeHeadline = headline.length * LARGE_CHARACTER_WIDTH <= width;
+  const { width, fontScale } = useWindowDimensions();
+  const headlineScale = Math.min(fontScale, HEADLINE_MAX_FONT_SCALE);
+  const fitsLargeHeadline = headline.length * LARGE_CHARACTER_WIDTH * headlineScale <= width;
   return (
     <View style={[styles.card, { backgroundColor: colors.header }]}>
       <View accessible role="heading">

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '../../constants/spacing';
-import { bindCurrencySymbols } from '../../explanation';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { AppText } from '../layouts/AppText';
 
@@ -23,11 +22,9 @@ export function FormulaBox({ formulaText }: { formulaText: string }): ReactEleme
   const { colors } = useAppTheme();
   return (
     <View style={[styles.box, { backgroundColor: colors.background }]}>
-      {bindCurrencySymbols(formulaText)
-        .split('\n')
-        .map((line, index) => (
-          <FormulaLine key={index} line={line} />
-        ))}
+      {formulaText.split('\n').map((line, index) => (
+        <FormulaLine key={index} line={line} />
+      ))}
     </View>
   );
 }
