@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { IconName } from '../../constants/icons';
 import { RADIUS, SPACING } from '../../constants/spacing';
@@ -12,6 +12,8 @@ import { AppText } from '../layouts/AppText';
 import { FlatCard } from '../layouts/FlatCard';
 import { Tag } from '../layouts/Tag';
 import { ComparedAmounts } from './ComparedAmounts';
+
+const MIN_LABEL_WIDTH = 140;
 
 const SEVERITY_TONES: Record<LineSeverity, Tone> = {
   loss: 'error',
@@ -36,6 +38,7 @@ interface ComparisonCardProps {
 export function ComparisonCard({ line, onToggleAcknowledged }: ComparisonCardProps): ReactElement {
   const { t } = useTranslation('documentCheck');
   const { colors } = useAppTheme();
+  const { fontScale } = useWindowDimensions();
   const tone = SEVERITY_TONES[line.severity];
   const { foreground } = TONE_STYLES[tone];
   const isSettled = line.severity === 'settled';
@@ -43,7 +46,10 @@ export function ComparisonCard({ line, onToggleAcknowledged }: ComparisonCardPro
     <FlatCard isPadded role="group" aria-label={line.label}>
       <View style={[styles.edge, { backgroundColor: colors[foreground] }]} />
       <View accessible role="heading" style={styles.header}>
-        <AppText variant="titleMedium" style={styles.label}>
+        <AppText
+          variant="titleMedium"
+          style={[styles.label, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}
+        >
           {line.label}
         </AppText>
         <Tag
@@ -82,6 +88,6 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     rowGap: SPACING.xs,
   },
-  label: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  label: { flexGrow: 1, flexShrink: 1 },
   note: { padding: SPACING.md, borderRadius: RADIUS.tag, overflow: 'hidden' },
 });

@@ -5,15 +5,15 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CALCULATOR_ICONS } from '../../constants/icons';
 import { SPACING } from '../../constants/spacing';
 import { formatDayAndMonth, formatMoney } from '../../explanation';
+import { useHasRoomForAvatar } from '../../hooks/useHasRoomForAvatar';
 import { toLocalIsoDate } from '../../services/localDate';
 import type { HistoryEntry } from '../../services/storage/historyStorage';
 import { AppText } from '../layouts/AppText';
 import { IconAvatar } from '../layouts/IconAvatar';
 import { Tag } from '../layouts/Tag';
 
-// Window widths at the default text size. Larger text needs proportionally more.
+/** The window width at the default text size. Larger text needs proportionally more. */
 const INLINE_AMOUNT_MIN_WIDTH = 360;
-const AVATAR_MIN_WIDTH = 240;
 
 /** An eight-digit amount still fits on one line of a 320 dp screen. */
 const AMOUNT_MAX_FONT_SCALE = 1.6;
@@ -23,15 +23,15 @@ export function EntryDetails({ entry }: { entry: HistoryEntry }): ReactElement {
   const { t } = useTranslation(['history', 'common']);
   const { width, fontScale } = useWindowDimensions();
   const { label, type, net, createdAt, checkCount } = entry;
-  const scaledWidth = width / fontScale;
+  const hasRoomForAvatar = useHasRoomForAvatar();
   const dateText = formatDayAndMonth(toLocalIsoDate(new Date(createdAt)));
 
   return (
     <View style={styles.row}>
-      {scaledWidth >= AVATAR_MIN_WIDTH && <IconAvatar icon={CALCULATOR_ICONS[type]} size={36} />}
+      {hasRoomForAvatar && <IconAvatar icon={CALCULATOR_ICONS[type]} size={36} />}
       <View style={styles.texts}>
         <AppText variant="titleMedium">{label}</AppText>
-        <View style={scaledWidth >= INLINE_AMOUNT_MIN_WIDTH && styles.inline}>
+        <View style={width / fontScale >= INLINE_AMOUNT_MIN_WIDTH && styles.inline}>
           <AppText variant="bodySmall" color="secondaryText" style={styles.caption}>
             {t(`common:calculators.${type}.title`)} · {dateText}
           </AppText>

@@ -4,6 +4,7 @@ import { TouchableRipple } from 'react-native-paper';
 
 import type { IconName } from '../../constants/icons';
 import { MIN_TOUCH_SIZE, SPACING } from '../../constants/spacing';
+import { useHasRoomForAvatar } from '../../hooks/useHasRoomForAvatar';
 import { AppIcon } from '../layouts/AppIcon';
 import { AppText } from '../layouts/AppText';
 import { IconAvatar } from '../layouts/IconAvatar';
@@ -27,9 +28,10 @@ export function ListRow({
   role = 'button',
   onPress,
 }: ListRowProps): ReactElement {
+  const hasRoomForAvatar = useHasRoomForAvatar();
   const content = (
     <View style={styles.row} accessible={!onPress}>
-      {icon && <IconAvatar icon={icon} />}
+      {icon && hasRoomForAvatar && <IconAvatar icon={icon} />}
       <View style={styles.texts}>
         <AppText variant="titleMedium">{title}</AppText>
         {description !== undefined && <AppText color="secondaryText">{description}</AppText>}
