@@ -16,7 +16,7 @@ import { Tag } from '../layouts/Tag';
 /** Widths at the default text size. */
 const LABEL_WIDTH = 120;
 const INPUT_WIDTH = 124;
-const WIDE_INPUT_WIDTH = 152;
+const WIDE_INPUT_WIDTH = 160;
 const LONG_AMOUNT = 'R$ 100.000,00';
 
 interface LineRowProps {
