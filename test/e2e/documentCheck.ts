@@ -46,7 +46,10 @@ export async function openDocumentCheck(page: Page) {
   await grantPro(page);
   await openPreview(page);
   await calculateSample(page, 'termination');
-  await getButton(page, i18n.t('documentCheck:checkButton')).click();
+  // A narrow window has the short label.
+  await getButton(page, i18n.t('documentCheck:checkButton'))
+    .or(getButton(page, i18n.t('documentCheck:title')))
+    .click();
 }
 
 export async function pickFile(page: Page, source: 'takePhoto' | 'choosePdf', file: PickedFile) {
