@@ -8,11 +8,11 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RADIUS, SPACING } from '../../constants/spacing';
+import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../../constants/spacing';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { AppIconButton } from '../layouts/AppIconButton';
 import { AppText } from '../layouts/AppText';
@@ -56,6 +56,8 @@ export function AppBottomSheet({ title, children, onDismiss }: AppBottomSheetPro
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const marginHorizontal = Math.max(0, width - MAX_CONTENT_WIDTH) / 2;
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onDismiss}>
       <GestureHandlerRootView onAccessibilityEscape={onDismiss}>
@@ -71,6 +73,7 @@ export function AppBottomSheet({ title, children, onDismiss }: AppBottomSheetPro
           handleComponent={Handle}
           backgroundStyle={{ backgroundColor: colors.surface, borderRadius: RADIUS.pill }}
           handleIndicatorStyle={{ backgroundColor: colors.outline }}
+          containerStyle={{ marginHorizontal }}
           onClose={onDismiss}
         >
           <View style={styles.header}>
