@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StackedBar } from '../components/charts/StackedBar';
 import { SavedCheckList } from '../components/documents/SavedCheckList';
 import { StoredEntryCard } from '../components/history/StoredEntryCard';
-import { AppText } from '../components/layouts/AppText';
 import { DeferredContent } from '../components/layouts/DeferredContent';
+import { Disclaimer } from '../components/layouts/Disclaimer';
 import { FlatCard } from '../components/layouts/FlatCard';
 import { Notice } from '../components/layouts/Notice';
 import { ScreenLayout } from '../components/layouts/ScreenLayout';
@@ -18,15 +18,12 @@ import { ResultSummary } from '../components/result/ResultSummary';
 import { TerminationAdvice } from '../components/result/TerminationAdvice';
 import type { ScreenProps } from '../constants/routes';
 import { isTerminationCalculation } from '../documents';
-import { formatTableVersion } from '../explanation';
 import { useEditCalculation } from '../hooks/useEditCalculation';
-import { useLanguage } from '../hooks/useLanguage';
 
 export function ResultScreen({ route }: ScreenProps<'Result'>): ReactElement {
   const { calculation, isStored } = route.params;
   const { input, result } = calculation;
-  const { t } = useTranslation(['result', 'common']);
-  const language = useLanguage();
+  const { t } = useTranslation('result');
   const editCalculation = useEditCalculation(input);
   return (
     <ScreenLayout
@@ -55,9 +52,7 @@ export function ResultScreen({ route }: ScreenProps<'Result'>): ReactElement {
           {result.notes.length > 0 && <Notice tone="info" text={result.notes.join('\n\n')} />}
           {isTerminationCalculation(calculation) && <TerminationAdvice calculation={calculation} />}
           <InputSummary inputs={result.inputSummary} />
-          <AppText variant="bodySmall" color="secondaryText">
-            {t('common:disclaimer')} {formatTableVersion(result.tableVersion, language)}.
-          </AppText>
+          <Disclaimer tableVersion={result.tableVersion} />
         </DeferredContent>
       </ScrollContent>
     </ScreenLayout>

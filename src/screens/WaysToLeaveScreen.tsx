@@ -2,6 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../components/layouts/AppText';
+import { Disclaimer } from '../components/layouts/Disclaimer';
 import { Notice } from '../components/layouts/Notice';
 import { ScreenLayout } from '../components/layouts/ScreenLayout';
 import { ScrollContent } from '../components/layouts/ScrollContent';
@@ -17,7 +18,7 @@ import { useCurrentDate } from '../hooks/useCurrentDate';
 
 export function WaysToLeaveScreen({ route }: ScreenProps<'WaysToLeave'>): ReactElement {
   const { input, warnings } = route.params;
-  const { t } = useTranslation(['planning', 'common']);
+  const { t } = useTranslation('planning');
   const navigation = useAppNavigation();
   const calculate = useCalculate();
   const currentDate = useCurrentDate();
@@ -44,9 +45,7 @@ export function WaysToLeaveScreen({ route }: ScreenProps<'WaysToLeave'>): ReactE
           <Notice key={warning} tone="warning" text={warning} />
         ))}
         <Notice tone="info" text={t('ways.assumptions')} />
-        <AppText variant="bodySmall" color="secondaryText">
-          {t('common:disclaimer')}
-        </AppText>
+        <Disclaimer />
       </ScrollContent>
     </ScreenLayout>
   );

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { Comparison } from '../../documents';
 import { formatMoney } from '../../explanation';
 import { AppText } from '../layouts/AppText';
+import { Disclaimer } from '../layouts/Disclaimer';
 import { Notice } from '../layouts/Notice';
 import { SectionTitle } from '../layouts/SectionTitle';
 import { SummaryCard } from '../layouts/SummaryCard';
@@ -22,7 +22,7 @@ export function ComparisonView({
   onToggleAcknowledged,
   children,
 }: ComparisonViewProps): ReactElement {
-  const { t } = useTranslation(['documentCheck', 'common']);
+  const { t } = useTranslation('documentCheck');
   const { headline, warnings, lines, fgtsFine } = comparison;
   const matches = lines.filter(({ status }) => status === 'match');
   const problems = lines.filter(({ status }) => status !== 'match');
@@ -52,13 +52,7 @@ export function ComparisonView({
       {matches.map((line) => (
         <ComparisonCard key={line.id} line={line} />
       ))}
-      <AppText variant="bodySmall" color="secondaryText" style={styles.disclaimer}>
-        {t('common:disclaimer')}
-      </AppText>
+      <Disclaimer />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  disclaimer: { textAlign: 'center' },
-});
