@@ -4,7 +4,7 @@ import { TouchableRipple } from 'react-native-paper';
 
 import type { Palette } from '../../constants/palette';
 import { SPACING } from '../../constants/spacing';
-import type { ItemKind } from '../../engine';
+import { ZERO_AMOUNT, type ItemKind } from '../../engine';
 import { formatItemAmount, type ResultItem } from '../../explanation';
 import { MonthStrip } from '../charts/MonthStrip';
 import { StackedBar } from '../charts/StackedBar';
@@ -42,7 +42,8 @@ function ItemExplanation({ item }: { item: ResultItem }): ReactElement {
 /** One amount of a result. It expands to its arithmetic and its law. */
 export function ResultItemRow({ item }: { item: ResultItem }): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
-  const amountColor = item.amountText === undefined ? AMOUNT_COLORS[item.kind] : 'text';
+  const isNeutral = item.amountText !== undefined || item.amount === ZERO_AMOUNT;
+  const amountColor = isNeutral ? 'text' : AMOUNT_COLORS[item.kind];
   return (
     <View>
       <TouchableRipple
