@@ -38,7 +38,7 @@ export function ResultScreen({ route }: ScreenProps<'Result'>): ReactElement {
       <ScrollContent>
         {isStored && <StoredEntryCard calculation={calculation} />}
         {isStored && <SavedCheckList calculation={calculation} />}
-        <ResultSummary type={input.type} result={result} />
+        <ResultSummary input={input} result={result} />
         {result.warnings.map((warning) => (
           <Notice key={warning} tone="warning" text={warning} />
         ))}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import { SPACING } from '../../constants/spacing';
-import type { CalculatorType, ItemId } from '../../engine';
+import type { CalcInput, ItemId } from '../../engine';
 import { formatDeduction, formatItemAmount, formatMoney, type CalcResult } from '../../explanation';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { AppText } from '../layouts/AppText';
@@ -41,12 +41,13 @@ function FigureRow({ figures }: { figures: Figure[] }): ReactElement {
 }
 
 interface ResultSummaryProps {
-  type: CalculatorType;
+  input: CalcInput;
   result: CalcResult;
 }
 
-export function ResultSummary({ type, result }: ResultSummaryProps): ReactElement {
-  const { t } = useTranslation('result');
+export function ResultSummary({ input, result }: ResultSummaryProps): ReactElement {
+  const { t } = useTranslation(['result', 'inputSummary']);
+  const { type } = input;
   const refusal = result.items.find(({ id }) => id === 'unemploymentEligibility');
   if (type === 'unemployment' && refusal) {
     return (
@@ -66,6 +67,9 @@ export function ResultSummary({ type, result }: ResultSummaryProps): ReactElemen
   ];
   return (
     <SummaryCard overline={t(`${type}.total`)} headline={formatMoney(result.net)}>
+      {type === 'termination' && (
+        <AppText color="onHeader">{t(`inputSummary:reasons.${input.reason}`)}</AppText>
+      )}
       {benefit && (
         <AppText variant="titleMedium" color="onHeader">
           {benefit.caption}

@@ -3,10 +3,10 @@ export const inputSummary = {
   no: 'Não',
   notEntered: 'Não informado',
   reasons: {
-    withoutCause: 'Dispensa sem justa causa',
+    withoutCause: 'Demissão sem justa causa',
     resignation: 'Pedido de demissão',
     agreement: 'Acordo com a empresa',
-    justCause: 'Dispensa por justa causa',
+    justCause: 'Demissão por justa causa',
     probationEnd: 'Fim da experiência',
     fixedTermEnd: 'Fim do contrato com prazo',
     fixedTermEarlyByEmployer: 'Fim antecipado pela empresa',
