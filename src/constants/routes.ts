@@ -22,7 +22,13 @@ interface DocumentCheckParams {
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   /** With a `reading`, the form leads to its comparison instead of the result. */
-  Calculator: { type: CalculatorType; prefill?: PartialCalcInput; reading?: Reading };
+  Calculator: {
+    type: CalculatorType;
+    prefill?: PartialCalcInput;
+    reading?: Reading;
+    /** `prefill` is the input of an earlier calculation, not the data of the document. */
+    isEditing?: boolean;
+  };
   /** `isStored` marks a result that History reopened. */
   Result: { calculation: Calculation; isStored?: boolean };
   WaysToLeave: { input: TerminationInput; warnings: string[] };

@@ -12,6 +12,7 @@ import { RowList } from '../components/lists/RowList';
 import type { ScreenProps } from '../constants/routes';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useDocumentCheck } from '../hooks/useDocumentCheck';
+import { useEditCalculation } from '../hooks/useEditCalculation';
 
 export function DocumentComparisonScreen({
   route,
@@ -20,8 +21,12 @@ export function DocumentComparisonScreen({
   const navigation = useAppNavigation();
   const { calculation, check, adoptableAmounts, toggleAcknowledged, recalculate } =
     useDocumentCheck(route.params.calculation, route.params.reading);
+  const editCalculation = useEditCalculation(calculation.input, route.params.reading);
   return (
-    <DocumentCheckLayout actions={<ComparisonActions calculation={calculation} check={check} />}>
+    <DocumentCheckLayout
+      actions={<ComparisonActions calculation={calculation} check={check} />}
+      onEdit={editCalculation}
+    >
       <ScrollContent>
         <StepIndicator step="compare" />
         <ComparisonView comparison={check} onToggleAcknowledged={toggleAcknowledged}>

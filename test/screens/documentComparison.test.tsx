@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 
 import { SHORT_NOTICE_FORM_LINES } from '../fixtures/documentLines';
 import { openTab, pressButton, pressControl } from '../support/actions';
-import { getField } from '../support/calculators';
+import { getField, pasteInFields } from '../support/calculators';
 import { getComparisonCard, openDocumentCheck, readPdf } from '../support/documentCheck';
 import { renderProApp } from '../support/renderApp';
 import { createFakeTextReader } from '../support/textReader.fake';
@@ -57,6 +57,14 @@ test("recalculating with the document's advance makes it a match", async () => {
   await comparePdf(addDeduction('101 Adiantamento Salarial'));
   await pressButton('Recalcular com eles');
   expect(screen.getByText(HEADLINE)).toBeOnTheScreen();
+});
+
+test('corrected inputs are compared with the same document', async () => {
+  await comparePdf();
+  await pressButton('Alterar os dados');
+  await pasteInFields({ Admissão: '15/04/2024' });
+  await pressButton('Calcular');
+  expect(screen.getByText(/^No documento, a admissão.*informou 15\/04\/2024/)).toBeOnTheScreen();
 });
 
 test('the PDF report has the comparison', async () => {

@@ -9,13 +9,24 @@ interface DocumentCheckLayoutProps {
   children: ReactNode;
   /** The buttons of the footer. */
   actions?: ReactNode;
+  /** Adds the button that changes the inputs of the calculation. */
+  onEdit?: () => void;
 }
 
-export function DocumentCheckLayout({ children, actions }: DocumentCheckLayoutProps): ReactElement {
-  const { t } = useTranslation('documentCheck');
+export function DocumentCheckLayout({
+  children,
+  actions,
+  onEdit,
+}: DocumentCheckLayoutProps): ReactElement {
+  const { t } = useTranslation(['documentCheck', 'result']);
   return (
     <ScreenLayout
-      appBar={<AppBar title={t('title')} />}
+      appBar={
+        <AppBar
+          title={t('title')}
+          actions={onEdit && [{ icon: 'pencil-outline', label: t('result:edit'), onPress: onEdit }]}
+        />
+      }
       footer={actions && <ActionBar>{actions}</ActionBar>}
     >
       {children}

@@ -1,13 +1,16 @@
+import { useRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { ScreenProps } from '../../constants/routes';
 import type { ContractFields } from '../../documents';
 import { Notice } from '../layouts/Notice';
 
-/** Heads the termination form of a check that started from the document. */
+/** Heads the termination form that leads to a comparison. */
 export function PrefillNotice({ contract }: { contract: ContractFields }): ReactElement {
   const { t } = useTranslation('documentCheck');
-  const isPrefilled = Object.keys(contract).length > 0;
+  const { isEditing } = useRoute<ScreenProps<'Calculator'>['route']>().params;
+  const isPrefilled = !isEditing && Object.keys(contract).length > 0;
   // The form always shows a reason, so the user must know when it is only the default.
   const key = contract.reason ? 'complete' : 'withoutReason';
   return (

@@ -101,7 +101,8 @@ export const documentCheck: Translation<typeof portuguese> = {
       'We filled in what the document says. Check each field, the notice and accrued vacation too, then calculate to compare.',
     withoutReason:
       'We filled in what the document says, but did not find the reason for leaving. Choose it, check the rest, then calculate to compare.',
-    empty: 'Enter the details of your contract, then calculate to compare with the document.',
+    empty:
+      'Enter or correct the details of your contract, then calculate to compare with the document.',
   },
   comparison: {
     app: 'Calculation',

@@ -97,7 +97,7 @@ export const documentCheck = {
       'Preenchemos com os dados do documento. Confira cada um, inclusive o aviso e as férias vencidas, e calcule para comparar.',
     withoutReason:
       'Preenchemos com os dados do documento, mas não achamos o motivo da saída. Escolha-o, confira o resto e calcule para comparar.',
-    empty: 'Informe os dados do seu contrato e calcule para comparar com o documento.',
+    empty: 'Preencha ou corrija os dados do seu contrato e calcule para comparar com o documento.',
   },
   comparison: {
     app: 'Cálculo',
