@@ -147,7 +147,7 @@ describe('items', () => {
     };
 
     expect(listFormulaLines(input, 'accruedVacation')).toEqual([
-      '30 dias × 1 período − 10 dias já usados + 30 dias do período que fecha no último dia = 50 dias',
+      '30 dias × 1 período − 10 dias já tirados + 30 dias do período que fecha no último dia = 50 dias',
       'R$ 3.000,00 ÷ 30 × 50 dias = R$ 5.000,00',
     ]);
   });

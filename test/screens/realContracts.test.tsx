@@ -40,7 +40,7 @@ it('counts the filled fields of the collapsed group', async () => {
 it('deducts only the notice days that a resigning worker did not serve', async () => {
   await chooseReason('Pedi demissão');
   await pressButton(RARE_GROUP);
-  await pasteInFields({ 'Aviso cumprido (dias)': '12' });
+  await pasteInFields({ 'Aviso cumprido': '12' });
   await pressButton('Calcular');
 
   // 3.000 ÷ 30 × 18

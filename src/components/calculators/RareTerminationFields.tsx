@@ -77,7 +77,11 @@ function RareFieldGroups(): ReactElement {
         <MoneyField name="finalMonthExtras" help={t('help.finalMonthExtras')} />
         <TextField name="finalMonthUnpaidDays" help={t('help.finalMonthUnpaidDays')} />
         {isApplicable('workedNoticeDays') && (
-          <TextField name="workedNoticeDays" help={t('help.workedNoticeDays')} />
+          <TextField
+            name="workedNoticeDays"
+            hint={t('hints.workedNoticeDays')}
+            help={t('help.workedNoticeDays')}
+          />
         )}
       </FieldGroup>
       {hasVacationFields && (

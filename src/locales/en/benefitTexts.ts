@@ -11,7 +11,7 @@ export const benefitTexts: Translation<typeof portuguese> = {
   },
   fgtsEstimate: {
     rationale:
-      'You left the balance blank, so we estimated the monthly deposits from today’s pay. The right figure is the “saldo para fins rescisórios” in the FGTS app.',
+      'You left the balance blank, so we estimated the monthly deposits from today’s pay. The right figure is the “valor para fins rescisórios” in the FGTS app.',
   },
   fgtsDeposit: {
     caption: 'Goes to your FGTS account',

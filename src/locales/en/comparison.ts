@@ -121,9 +121,9 @@ export const comparison: Translation<typeof portuguese> = {
       'The vacation in the document adds up to {{vacation}}, and one third of that is {{third}}.',
     fineWithDeposit: 'The amount includes the fine on the final deposit, which is right.',
     fineEstimated:
-      'The calculation estimated your balance. See the balance for termination purposes in the FGTS app.',
+      'The calculation estimated your balance. See the “valor para fins rescisórios” in the FGTS app.',
     fineOther:
-      'The fine is {{percent}}% of the balance for termination purposes. Check it in the FGTS app.',
+      'The fine is {{percent}}% of the “valor para fins rescisórios”. Check it in the FGTS app.',
     familyAllowance:
       "Check that the employer has your children's documents, and how many it counted.",
     enteredEarning:

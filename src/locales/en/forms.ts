@@ -64,7 +64,7 @@ export const forms: Translation<typeof portuguese> = {
     familyAllowanceChildCount: 'Children for family allowance',
     finalMonthExtras: "Month's extras",
     finalMonthUnpaidDays: 'Unpaid days',
-    workedNoticeDays: 'Notice days served',
+    workedNoticeDays: 'Notice served',
     usedVacationDays: 'Days already taken',
     unjustifiedAbsences: 'Absences',
     thirteenthAdvance: '13th advance',
@@ -80,7 +80,7 @@ export const forms: Translation<typeof portuguese> = {
       '2': 'Third to last salary',
     },
     monthsWorkedLast36: 'Months worked',
-    priorRequests: 'This is your',
+    priorRequests: 'Which request is this?',
     grossSalary: 'Gross salary',
     days: 'Vacation days',
     sellTenDays: 'Sell 10 days',
@@ -99,7 +99,7 @@ export const forms: Translation<typeof portuguese> = {
       'Look in the contract for a "rescisão antecipada" clause or CLT art. 481. With it, notice applies.',
     isNoticeDeducted: 'Clear this if the employer let you go without charging those days.',
     hasNewJob: 'Check this if you asked to be released because you found another job.',
-    endDate: 'For the last day, do not count notice that you will not work.',
+    endDate: 'Use your last day at work, without adding notice that you will not serve.',
     fixedTermPlannedEnd:
       'The day the current term would end. It is in the contract or its extension.',
     accruedVacationPeriods_one: 'Choose 1 if you have not yet taken the vacation for this period:',
@@ -107,6 +107,7 @@ export const forms: Translation<typeof portuguese> = {
     vacationPeriod: '• {{start}} to {{end}}',
     periodCompletesOnEndDate:
       'You complete a vacation period on the very last day. It is already counted.',
+    workedNoticeDays: 'How many days of the notice you worked.',
     isThirteenthPaid: 'Check this if both installments have been paid.',
     fgtsBalance: 'Optional. Left blank, the app estimates it.',
     dependents: 'Those you declare for income tax.',
@@ -114,7 +115,8 @@ export const forms: Translation<typeof portuguese> = {
     hasDangerPay:
       '30% of the salary, on your payslip ("periculosidade"). With hazard pay, only the larger counts.',
     familyAllowanceChildCount: 'Under 14 or disabled. The app checks whether your pay qualifies.',
-    paymentDate: 'Only if you were paid: see your bank statement. A delay gives you a fine.',
+    paymentDate:
+      'Only if you were paid: see your bank statement. If late, the employer owes you a fine.',
     hasBirthdayWithdrawal:
       'See the FGTS app ("saque-aniversário"). You then withdraw only the fine.',
     reasonNotEligible:
@@ -127,7 +129,7 @@ export const forms: Translation<typeof portuguese> = {
       'Selling 10 days, you take at most {{maximum}}. The calculation uses {{maximum}} days.',
     monthsWorked: 'Count the months with 15 days of work or more, through December.',
     firstInstallmentPaid: 'Optional. Left blank, the app uses half of the 13th.',
-    hours50: 'On normal working days. Type 10:30 or 10.5.',
+    hours50: 'On normal working days. Type 10:30 or 10,5.',
     hours100: 'On days off and holidays, with no other day of rest instead.',
     decimalHours: 'That is {{hours}} h and {{minutes}} min. To type minutes, use a colon: 10:30.',
     weeklyHours: 'The legal limit is 44 hours until 15/12/2026, 42 until 15/12/2027, then 40.',
@@ -215,7 +217,7 @@ export const forms: Translation<typeof portuguese> = {
   },
   owedNoticeModes: {
     worked: { label: 'Worked', description: 'You work 30 days after resigning.' },
-    waived: { label: 'Not worked', description: 'You leave without serving the 30 days.' },
+    waived: { label: 'Not served', description: 'You leave without serving the 30 days.' },
   },
   priorRequests: { '0': '1st request', '1': '2nd request', '2': '3rd or later' },
   weeklyRestDays: {

@@ -44,7 +44,7 @@ export const resultNotices: Translation<typeof portuguese> = {
     thirteenthPaid:
       'We assume that you already got {{twelfths}} of this year’s 13th salary, with its deductions. If you got more, the employer may offset the difference.',
     fgtsEstimated:
-      'The FGTS balance is an estimate. For a closer figure, enter the “saldo para fins rescisórios” from the FGTS app.',
+      'The FGTS balance is an estimate. For a closer figure, enter the “valor para fins rescisórios” from the FGTS app.',
     fgtsNotEstimated:
       'For a contract under 15 days, the estimated FGTS balance is zero. The employer must still deposit 8% of the pay for the days worked: check it in the FGTS app.',
     familyAllowanceAboveLimit:

@@ -23,7 +23,7 @@ export const validationErrors: Translation<typeof portuguese> = {
     'With these dates, you can have at most {{count}} accrued vacation period.',
   tooManyVacationPeriods_other:
     'With these dates, you can have at most {{count}} accrued vacation periods.',
-  usedDaysWithoutPeriod: 'Enter days already used only if you have an accrued vacation period.',
+  usedDaysWithoutPeriod: 'Enter days already taken only if you have an accrued vacation period.',
   plannedEndNotAfterEndDate: 'The planned end must be after the last day ({{endDate}}).',
   plannedEndTooLate: 'A fixed term lasts at most two years: until {{maximum}}.',
   paymentBeforeEndDate: 'The payment cannot be before the last day ({{endDate}}).',

@@ -8,7 +8,7 @@ export const benefitTexts = {
   },
   fgtsEstimate: {
     rationale:
-      'Você não informou o saldo, então estimamos os depósitos mensais com a remuneração de hoje. O valor certo é o “saldo para fins rescisórios”, no app FGTS.',
+      'Você não informou o saldo, então estimamos os depósitos mensais com a remuneração de hoje. O valor certo é o “valor para fins rescisórios”, no app FGTS.',
   },
   fgtsDeposit: {
     caption: 'Vai para a conta do FGTS',

@@ -113,8 +113,9 @@ export const comparison = {
     thirdFollows: 'O 1/3 está certo para as férias do documento: só acompanha a diferença delas.',
     thirdOther: 'As férias do documento somam {{vacation}}, e 1/3 disso é {{third}}.',
     fineWithDeposit: 'O valor inclui a multa sobre o depósito da rescisão, o que está certo.',
-    fineEstimated: 'O cálculo estimou o seu saldo. Veja o saldo para fins rescisórios no app FGTS.',
-    fineOther: 'A multa é de {{percent}}% do saldo para fins rescisórios. Confira-o no app FGTS.',
+    fineEstimated:
+      'O cálculo estimou o seu saldo. Veja o “valor para fins rescisórios” no app FGTS.',
+    fineOther: 'A multa é de {{percent}}% do “valor para fins rescisórios”, que está no app FGTS.',
     familyAllowance: 'Confira se a empresa tem os documentos dos seus filhos e quantos considerou.',
     enteredEarning:
       'O cálculo usa o valor que você informou. Compare com o ponto e as comissões do mês.',

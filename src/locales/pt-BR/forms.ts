@@ -61,7 +61,7 @@ export const forms = {
     familyAllowanceChildCount: 'Filhos no salário-família',
     finalMonthExtras: 'Extras do mês',
     finalMonthUnpaidDays: 'Dias descontados',
-    workedNoticeDays: 'Aviso cumprido (dias)',
+    workedNoticeDays: 'Aviso cumprido',
     usedVacationDays: 'Dias já tirados',
     unjustifiedAbsences: 'Faltas no período',
     thirteenthAdvance: '13º adiantado',
@@ -69,7 +69,7 @@ export const forms = {
     payrollLoan: 'Consignado',
     alimony: 'Pensão alimentícia',
     otherDeductions: 'Outros descontos',
-    paymentDate: 'Dia do pagamento',
+    paymentDate: 'Data do pagamento',
     hasBirthdayWithdrawal: 'Estou no saque-aniversário',
     last3Salaries: {
       '0': 'Último salário',
@@ -77,7 +77,7 @@ export const forms = {
       '2': 'Antepenúltimo salário',
     },
     monthsWorkedLast36: 'Meses trabalhados',
-    priorRequests: 'Este é o seu',
+    priorRequests: 'Qual pedido de seguro é este?',
     grossSalary: 'Salário bruto',
     days: 'Dias de férias',
     sellTenDays: 'Vender 10 dias',
@@ -93,16 +93,17 @@ export const forms = {
   },
   hints: {
     hasEarlyTerminationClause:
-      'Procure no contrato uma cláusula de "rescisão antecipada" ou o art. 481 da CLT. Com ela, vale o aviso prévio.',
+      'Procure no contrato uma cláusula de “rescisão antecipada” ou o art. 481 da CLT. Com ela, vale o aviso prévio.',
     isNoticeDeducted: 'Desmarque se a empresa liberou você sem cobrar os dias.',
     hasNewJob: 'Marque se você pediu para ser liberado porque conseguiu outro emprego.',
-    endDate: 'No último dia, não conte o aviso que você não vai trabalhar.',
+    endDate: 'Use o último dia de trabalho, sem somar o aviso que você não vai cumprir.',
     fixedTermPlannedEnd: 'O dia em que o prazo atual acabaria. Está no contrato ou na prorrogação.',
     accruedVacationPeriods_one: 'Marque 1 se você ainda não tirou as férias deste período:',
     accruedVacationPeriods_other: 'De quantos destes períodos você ainda não tirou as férias?',
     vacationPeriod: '• {{start}} a {{end}}',
     periodCompletesOnEndDate:
       'Você completa um período de férias bem no último dia. Ele já entra na conta.',
+    workedNoticeDays: 'Quantos dias do aviso você trabalhou.',
     isThirteenthPaid: 'Marque se as duas parcelas já caíram na conta.',
     fgtsBalance: 'Opcional. Em branco, o app faz uma estimativa.',
     dependents: 'Os que você declara no imposto de renda.',
@@ -138,13 +139,13 @@ export const forms = {
   },
   help: {
     baseSalary:
-      'É o salário-base do mês, antes dos descontos. Está no holerite e no app Carteira de Trabalho Digital. Horas extras, comissões, insalubridade e periculosidade entram em "Adicionais, médias e descontos".',
+      'É o salário-base do mês, antes dos descontos. Está no holerite e no app Carteira de Trabalho Digital. Horas extras, comissões, insalubridade e periculosidade entram em “Adicionais, médias e descontos”.',
     salaryWithExtraPay:
       'É o salário do mês, antes dos descontos, somado à insalubridade ou à periculosidade, se você recebe. Está no holerite.',
     grossSalary:
       'É tudo o que você ganha no mês, antes dos descontos: salário, horas extras, comissões e adicionais. No holerite, é o total de vencimentos, sem o salário-família.',
     fgtsBalance:
-      'No app FGTS, abra o extrato desta empresa e procure o "valor para fins rescisórios". Ele inclui o que você já sacou, e é sobre ele que a multa é calculada.',
+      'No app FGTS, abra o extrato desta empresa e procure o “valor para fins rescisórios”. Ele inclui o que você já sacou, e é sobre ele que a multa é calculada.',
     averageExtras:
       'Some as horas extras, as comissões e o adicional noturno dos últimos 12 holerites e divida por 12. Com menos tempo de casa, divida pelos meses que trabalhou.',
     finalMonthExtras:
@@ -214,7 +215,7 @@ export const forms = {
       label: 'Trabalhado',
       description: 'Você trabalha 30 dias depois de pedir para sair.',
     },
-    waived: { label: 'Não trabalhado', description: 'Você sai sem cumprir os 30 dias.' },
+    waived: { label: 'Não cumprido', description: 'Você sai sem cumprir os 30 dias.' },
   },
   priorRequests: { '0': '1º pedido', '1': '2º pedido', '2': '3º ou mais' },
   weeklyRestDays: {

@@ -31,7 +31,7 @@ export const inputSummary = {
     hasNewJob: 'Já tem outro emprego',
     isNoticeDeducted: 'A empresa desconta o aviso',
     accruedVacationPeriods: 'Períodos de férias vencidas',
-    usedVacationDays: 'Dias de férias já usados',
+    usedVacationDays: 'Dias de férias já tirados',
     unjustifiedAbsences: 'Faltas sem justificativa',
     fgtsBalance: 'Saldo do FGTS',
     hasBirthdayWithdrawal: 'Saque-aniversário',

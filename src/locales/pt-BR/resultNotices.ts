@@ -41,7 +41,7 @@ export const resultNotices = {
     thirteenthPaid:
       'Consideramos que você já recebeu {{twelfths}} do 13º deste ano, com os descontos. Se recebeu mais que isso, a empresa pode abater a diferença.',
     fgtsEstimated:
-      'O saldo do FGTS foi estimado. Para um valor mais certo, informe o “saldo para fins rescisórios” do app FGTS.',
+      'O saldo do FGTS foi estimado. Para um valor mais certo, informe o “valor para fins rescisórios” do app FGTS.',
     fgtsNotEstimated:
       'Com menos de 15 dias de contrato, o saldo estimado do FGTS fica em zero. Mesmo assim, a empresa deve depositar 8% sobre os dias trabalhados: confira no app FGTS.',
     familyAllowanceAboveLimit:

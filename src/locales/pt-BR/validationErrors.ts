@@ -20,7 +20,7 @@ export const validationErrors = {
     'Com essas datas, você pode ter no máximo {{count}} período de férias vencidas.',
   tooManyVacationPeriods_other:
     'Com essas datas, você pode ter no máximo {{count}} períodos de férias vencidas.',
-  usedDaysWithoutPeriod: 'Só informe dias já usados se você tiver um período de férias vencidas.',
+  usedDaysWithoutPeriod: 'Só informe dias já tirados se você tiver um período de férias vencidas.',
   plannedEndNotAfterEndDate: 'O fim previsto precisa ser depois do último dia ({{endDate}}).',
   plannedEndTooLate: 'Um contrato com prazo dura no máximo dois anos: até {{maximum}}.',
   paymentBeforeEndDate: 'O pagamento não pode ser antes do último dia ({{endDate}}).',
