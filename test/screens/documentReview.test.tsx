@@ -46,7 +46,7 @@ describe('a line', () => {
     expect(
       screen.getByRole('button', { name: `${NOTICE_LINE}: Pagamento sem item` }),
     ).toBeOnTheScreen();
-    expect(screen.getByText('Valor ilegível: digite-o')).toBeOnTheScreen();
+    expect(screen.getByText('Não deu para ler. Digite o valor.')).toBeOnTheScreen();
   });
 
   test('takes the item of its label once its unreadable value is typed', async () => {
@@ -123,7 +123,7 @@ describe('typed values', () => {
     await typeNotice();
     await pressButton('Voltar');
     await pressButton('Descartar');
-    expect(screen.getByText('Como está o seu termo?')).toBeOnTheScreen();
+    expect(screen.getByText('Onde está o seu termo?')).toBeOnTheScreen();
   });
 
   test('are still there after going back from the comparison', async () => {

@@ -14,7 +14,7 @@ import { A4_PHOTO, createFakeDocumentFiles } from '../support/documentFiles.fake
 import { renderApp, renderProApp } from '../support/renderApp';
 import { createFakeTextReader } from '../support/textReader.fake';
 
-const SOURCE_TITLE = 'Como está o seu termo?';
+const SOURCE_TITLE = 'Onde está o seu termo?';
 
 async function takePhotoThatFails(code: PickErrorCode) {
   const takePhoto = () => Promise.reject(new PickError(code));

@@ -16,7 +16,7 @@ export const documentCheck: Translation<typeof portuguese> = {
     compare: 'Compare',
   },
   sections: { earning: 'Payments', deduction: 'Deductions' },
-  unmapped: { earning: 'Unmapped payment', deduction: 'Unmapped deduction' },
+  unmapped: { earning: 'Payment with no item', deduction: 'Deduction with no item' },
   source: {
     title: 'Where is your document?',
     hint: 'Use the termination form or the statement that your employer gave you.',

@@ -15,7 +15,7 @@ export const documentCheck = {
   sections: { earning: 'Pagamentos', deduction: 'Descontos' },
   unmapped: { earning: 'Pagamento sem item', deduction: 'Desconto sem item' },
   source: {
-    title: 'Como está o seu termo?',
+    title: 'Onde está o seu termo?',
     hint: 'Use o termo de rescisão ou o demonstrativo que a empresa entregou.',
     takePhoto: { title: 'Tirar foto', description: 'O termo está no papel' },
     choosePdf: { title: 'Abrir PDF', description: 'Veio por e-mail ou mensagem' },
@@ -56,7 +56,7 @@ export const documentCheck = {
     listItems: 'Listar os itens do cálculo',
     valueLabel: 'Valor de {{line}}',
     mappingHint: 'Troca o item ou remove a linha',
-    unreadable: 'Valor ilegível: digite-o',
+    unreadable: 'Não deu para ler. Digite o valor.',
     invalidValue: 'Digite só números, como 1.500,00',
     addLine: 'Adicionar linha',
     addTitle: 'Qual é o item?',
@@ -96,7 +96,7 @@ export const documentCheck = {
     complete:
       'Preenchemos com os dados do documento. Confira cada um, inclusive o aviso e as férias vencidas, e calcule para comparar.',
     withoutReason:
-      'Preenchemos com os dados do documento, mas não achamos o motivo da saída. Escolha-o, confira o resto e calcule para comparar.',
+      'Preenchemos com os dados do documento, mas não achamos o motivo da saída. Escolha o motivo, confira o resto e calcule para comparar.',
     empty: 'Preencha ou corrija os dados do seu contrato e calcule para comparar com o documento.',
   },
   comparison: {
@@ -124,7 +124,7 @@ export const documentCheck = {
     },
     cameraBlocked: {
       title: 'Sem permissão para usar a câmera',
-      text: 'A câmera serve só para fotografar o termo. Libere-a nos ajustes do celular, abra o PDF ou digite os valores.',
+      text: 'A câmera serve só para fotografar o termo. Libere o acesso nos ajustes do celular, abra o PDF ou digite os valores.',
     },
     cameraUnavailable: {
       title: 'A câmera não abriu',
@@ -132,7 +132,7 @@ export const documentCheck = {
     },
     pickerFailed: {
       title: 'Não foi possível pegar o arquivo',
-      text: 'Se ele está na nuvem, baixe-o para o celular e tente de novo, ou digite os valores.',
+      text: 'Se ele está na nuvem, baixe para o celular e tente de novo, ou digite os valores.',
     },
     corruptPhoto: {
       title: 'Não foi possível abrir a foto',
@@ -148,7 +148,7 @@ export const documentCheck = {
     },
     corruptFile: {
       title: 'O arquivo está danificado',
-      text: 'Baixe-o de novo, peça outra cópia à empresa ou digite os valores.',
+      text: 'Baixe de novo, peça outra cópia à empresa ou digite os valores.',
     },
     unsupportedFile: {
       title: 'O arquivo não é um PDF nem uma foto',
@@ -156,11 +156,11 @@ export const documentCheck = {
     },
     fileTooLarge: {
       title: 'O arquivo tem mais de 25 MB',
-      text: 'Use um arquivo menor, fotografe só a página dos valores ou digite-os.',
+      text: 'Use um arquivo menor, fotografe só a página dos valores ou digite cada um.',
     },
     tooManyPages: {
       title: 'O PDF tem mais de 20 páginas',
-      text: 'Use uma captura de tela da página dos valores ou digite-os.',
+      text: 'Use uma captura de tela da página dos valores ou digite cada um.',
     },
     imageTooLarge: {
       title: 'A foto tem mais de 110 megapixels',

@@ -11,7 +11,7 @@ export const pro = {
       description: 'Foto ou PDF, comparado item por item',
     },
     report: { title: 'Relatório em PDF', description: 'Para levar ao RH, sindicato ou advogado' },
-    history: { title: 'Histórico no aparelho', description: 'Guarde e reabra seus cálculos' },
+    history: { title: 'Histórico no celular', description: 'Guarde e reabra seus cálculos' },
     noAds: { title: 'Sem anúncios', description: 'Só você e as contas' },
   },
   assurance:
