@@ -3,7 +3,7 @@ import { expect, test, type Page } from '@playwright/test';
 import { i18n } from '../../src/locales/i18n';
 import { LANGUAGES, type Language } from '../../src/locales/languages';
 import { emulateFontScale, scaleRenderedText } from './fontScale';
-import { findClippedTexts, measureScrollOverflow } from './measureLayout';
+import { findBrokenWords, findClippedTexts, measureScrollOverflow } from './measureLayout';
 
 const PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 640 };
@@ -23,6 +23,7 @@ async function captureViewport(page: Page, viewport: Viewport, path: string) {
   await page.waitForTimeout(ANIMATION_DURATION_MS);
   await page.screenshot({ path: `screenshots/${path}.png` });
   expect.soft(await findClippedTexts(page), `clipped texts in ${path}`).toEqual([]);
+  expect.soft(await findBrokenWords(page), `broken words in ${path}`).toEqual([]);
 }
 
 /** Makes the viewport tall enough for everything that scrolls. */
@@ -35,7 +36,8 @@ async function captureFullLength(page: Page, viewport: Viewport, path: string) {
 
 /**
  * Captures one state as `screenshots/<language>/<variant>/<name>.png`: both languages, themes and
- * phone sizes, at full length, on a tablet, and with 200% text. It fails on clipped text.
+ * phone sizes, at full length, on a tablet, and with 200% text. It fails on clipped text and
+ * on a word that breaks between lines.
  */
 export function defineScene(name: string, openScene: OpenScene) {
   for (const language of LANGUAGES) {

@@ -24,3 +24,22 @@ export function findClippedTexts(page: Page) {
       .map((text) => text.innerText),
   );
 }
+
+/** The visible words that continue on a second line. "R$" and its number count as one word. */
+export function findBrokenWords(page: Page) {
+  return page.evaluate(() =>
+    [...document.querySelectorAll<HTMLElement>('[dir="auto"], [dir] span')]
+      .filter((text) => !text.closest('[aria-hidden="true"]') && text.checkVisibility())
+      .flatMap((text) => [...text.childNodes].filter((node) => node instanceof Text))
+      .flatMap((node) =>
+        [...node.data.matchAll(/(R\$\s)?[\p{L}\d.,]+/gu)]
+          .filter((word) => {
+            const range = new Range();
+            range.setStart(node, word.index);
+            range.setEnd(node, word.index + word[0].length);
+            return new Set([...range.getClientRects()].map(({ top }) => top)).size > 1;
+          })
+          .map(([word]) => word),
+      ),
+  );
+}
