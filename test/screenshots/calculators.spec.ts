@@ -6,6 +6,7 @@ import {
   calculateSample,
   fillFields,
   getButton,
+  getField,
   openCalculator,
   SAMPLE_FIELDS,
   submitForm,
@@ -54,6 +55,11 @@ defineScene('form-blank', openTerminationForm);
 defineScene('form-errors', async (page) => {
   await openTerminationForm(page);
   await fillFields(page, { hireDate: '31/02/2024', endDate: '1/1/23', monthlySalary: 'R$ 3 mil' });
+});
+
+defineScene('form-focused', async (page) => {
+  await openTerminationForm(page);
+  await getField(page, 'endDate').focus();
 });
 
 defineScene('form-reasons', async (page) => {

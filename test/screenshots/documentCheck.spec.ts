@@ -77,6 +77,18 @@ defineScene('document-pick-error', async (page) => {
   await page.getByText(t('failures.corruptPhoto.title')).waitFor();
 });
 
+defineScene('document-camera-denied', async (page) => {
+  await openDocumentCheck(page);
+  // The browser's picker has no permission prompt, so its input throws Android's refusal.
+  await page.evaluate(() => {
+    HTMLInputElement.prototype.setAttribute = () => {
+      throw Object.assign(new Error('Denied'), { code: 'ERR_USER_REJECTED_PERMISSIONS' });
+    };
+  });
+  await getButton(page, t('source.takePhoto.title')).click();
+  await page.getByText(t('failures.cameraDenied.title')).waitFor();
+});
+
 defineScene('document-crop', openCrop);
 
 defineScene('document-reading', async (page) => {
@@ -107,6 +119,13 @@ defineScene('document-mapping', async (page) => {
   await getButton(page, t('review.removeLine')).click({ trial: true });
 });
 
+defineScene('document-line-removed', async (page) => {
+  await openReview(page, FAULTY_LINES);
+  await getButton(page, '65 Férias').click();
+  await getButton(page, t('review.removeLine')).click();
+  await page.getByText(t('review.lineRemoved')).waitFor();
+});
+
 defineScene('document-typed', openBlankItems);
 
 defineScene('document-discard', async (page) => {
@@ -120,6 +139,11 @@ defineScene('document-comparison', (page) => openComparison(page, FAULTY_LINES))
 defineScene('document-comparison-match', (page) => openComparison(page, CORRECT_LINES));
 
 defineScene('document-comparison-large-amount', (page) => openComparison(page, LARGE_AMOUNT_LINES));
+
+defineScene('document-edited-form', async (page) => {
+  await openComparison(page, FAULTY_LINES);
+  await getButton(page, i18n.t('result:edit')).click();
+});
 
 defineScene('document-prefilled-form', async (page) => {
   await grantPro(page);

@@ -73,6 +73,21 @@ defineScene('history-failed', async (page) => {
   await openProHistory(page);
 });
 
+defineScene('history-menu', openMenu);
+
+defineScene('crash', async (page) => {
+  await openProHistory(page, FORMAT_ONE_RECORDS);
+  // The search normalizes its query while it renders.
+  await page.evaluate(() => {
+    // eslint-disable-next-line no-extend-native -- the scene needs an error during a render
+    String.prototype.normalize = () => {
+      throw new Error('String.prototype.normalize is unavailable');
+    };
+  });
+  await page.getByPlaceholder(i18n.t('history:search')).fill('loja');
+  await page.getByText(i18n.t('crash.title')).waitFor();
+});
+
 for (const action of ['rename', 'delete'] as const) {
   defineScene(`history-${action}`, async (page) => {
     await openMenu(page);

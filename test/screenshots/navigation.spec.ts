@@ -18,10 +18,12 @@ defineScene('drawer', async (page) => {
 
 defineScene('more', openMore);
 
-defineScene('more-theme', async (page) => {
-  await openMore(page);
-  await page.getByRole('button', { name: i18n.t('more:theme.title') }).click();
-});
+for (const preference of ['language', 'theme'] as const) {
+  defineScene(`more-${preference}`, async (page) => {
+    await openMore(page);
+    await page.getByRole('button', { name: i18n.t(`more:${preference}.title`) }).click();
+  });
+}
 
 defineScene('sources', async (page) => {
   await openMore(page);
