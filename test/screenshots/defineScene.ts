@@ -57,8 +57,12 @@ export function defineScene(name: string, openScene: OpenScene) {
       });
 
       test(`${name} with large text`, async ({ page }) => {
+        // A later resize would render some texts again, at their unscaled size.
+        await page.setViewportSize(SMALL_PHONE);
         await emulateFontScale(page, LARGE_FONT_SCALE);
         await openScene(page, language);
+        // Deferred content must mount first, or its text keeps the default size.
+        await page.waitForTimeout(ANIMATION_DURATION_MS);
         await scaleRenderedText(page, LARGE_FONT_SCALE);
         await captureFullLength(page, SMALL_PHONE, `${language}/large-text/${name}`);
       });
