@@ -5,7 +5,7 @@ import { MIN_TOUCH_SIZE, SPACING } from '../../constants/spacing';
 import { AppText } from '../layouts/AppText';
 import { FieldMessage } from './FieldMessage';
 
-const MIN_LABEL_WIDTH = 120;
+const MIN_LABEL_WIDTH = 110;
 
 interface FieldRowProps {
   label: string;
