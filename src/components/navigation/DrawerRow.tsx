@@ -8,6 +8,9 @@ import { useAppTheme } from '../../hooks/useAppTheme';
 import { AppIcon } from '../layouts/AppIcon';
 import { AppText } from '../layouts/AppText';
 
+/** The longest word of a label still fits the drawer of a 320 dp screen. */
+const MAX_FONT_SCALE = 1.5;
+
 interface DrawerRowProps {
   icon: IconName;
   label: string;
@@ -29,7 +32,12 @@ export function DrawerRow({ icon, label, isActive, onPress }: DrawerRowProps): R
     >
       <View style={styles.row}>
         <AppIcon name={icon} color={color} size={22} />
-        <AppText variant="labelLarge" color={color} style={styles.label}>
+        <AppText
+          variant="labelLarge"
+          color={color}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.label}
+        >
           {label}
         </AppText>
       </View>
