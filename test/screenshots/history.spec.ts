@@ -73,8 +73,6 @@ defineScene('history-failed', async (page) => {
   await openProHistory(page);
 });
 
-defineScene('history-menu', openMenu);
-
 defineScene('crash', async (page) => {
   await openProHistory(page, FORMAT_ONE_RECORDS);
   // The search normalizes its query while it renders.
