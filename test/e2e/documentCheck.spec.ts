@@ -13,7 +13,7 @@ async function expectShortNotice(page: Page) {
   await page.getByRole('button', { name: 'Comparar', exact: true }).click();
   await expect(page.getByRole('heading', { name: /1 item para conferir/ })).toBeVisible();
   await expect(page.getByRole('group', { name: 'Aviso prévio indenizado' })).toContainText(
-    /Menor.*− R\$ 100,00.*35 dias/s,
+    /Menor.*− R\$\s100,00.*35 dias/s,
   );
 }
 
