@@ -37,5 +37,5 @@ export function CalculatorCard({ type }: { type: CalculatorType }): ReactElement
 
 const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
-  content: { minHeight: 120, gap: SPACING.sm, padding: SPACING.md },
+  content: { minHeight: 120, gap: SPACING.sm, padding: SPACING.md, paddingRight: SPACING.sm },
 });
