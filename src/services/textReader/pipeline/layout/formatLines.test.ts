@@ -108,6 +108,19 @@ describe('an unruled statement', () => {
     ]);
   });
 
+  it('starts a row at a wrapped label whose amount is centered beside it', () => {
+    const page = parsePage(
+      'Saldo de salário    1.500,00\nFérias              750,00\nproporcionais',
+    );
+    const fragments = page.fragments.map((fragment) =>
+      fragment.text === '750,00' ? { ...fragment, top: 30, bottom: 46 } : fragment,
+    );
+    expect(formatLines([{ ...page, fragments }])).toEqual([
+      'Saldo de salário 1.500,00',
+      'Férias proporcionais 750,00',
+    ]);
+  });
+
   it('removes dot leaders', () => {
     expect(formatDrawings('Saldo de salário..........1.500,00')).toEqual([
       'Saldo de salário 1.500,00',

@@ -29,6 +29,7 @@ const MAX_CODE_GAP = 14;
 const MAX_CENTERED_CODE_GAP = 8;
 const MAX_LINE_GAP = 1.1;
 const MAX_GAP_IN_CELL = 2;
+const CENTERED_AMOUNT_OFFSET = 0.35;
 
 const CODE = /^\d{1,5}(?:[.,]\d{1,2})?(?: ?[-–])?$/;
 /** A number that is followed by a unit, or is the "13" of "13 salário", is not a code. */
@@ -106,6 +107,14 @@ export function buildLabels(fragments: Fragment[], amounts: Box[], rules: Rules)
     return amountCount <= 1 && (!lineAmount || !labelAmount || lineAmount === labelAmount);
   }
 
+  /** An amount that is centered beside a label of two lines is level with neither line. */
+  function findRowAmount(box: Box, lineHeight: number): Box | undefined {
+    return (
+      findOwnAmount(box) ??
+      findOwnAmount({ ...box, bottom: box.bottom + CENTERED_AMOUNT_OFFSET * lineHeight })
+    );
+  }
+
   function isWrappedLine(label: Label, line: Fragment): boolean {
     const isAdjacent =
       getOverlapX(label, line) > 0 &&
@@ -113,8 +122,8 @@ export function buildLabels(fragments: Fragment[], amounts: Box[], rules: Rules)
       !hasHorizontalRuleBetween(rules, label, line);
     if (!isAdjacent) return false;
     if (startsItem(line.text)) return TOTAL_PREFIX.test(normalizeLabel(label.text));
-    const lineAmount = findOwnAmount(line);
-    const labelAmount = findOwnAmount(label);
+    const lineAmount = findRowAmount(line, label.lineHeight);
+    const labelAmount = findRowAmount(label, label.lineHeight);
     if (!lineAmount || lineAmount === labelAmount) return true;
     // A line with an amount continues only a label that is still waiting for one.
     return !labelAmount && (startsItem(label.text) || /^[^\p{Lu}\d]/u.test(line.text));
