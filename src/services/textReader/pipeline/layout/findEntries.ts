@@ -7,8 +7,9 @@ import { isUnreadableAmount } from '../valueColumns';
 import { containsCenter, findClosedCell, findNextCell } from './cells';
 import { findOwner } from './findOwner';
 import { findSection, type Header, isHeaderText, isInReferenceColumn, toHeader } from './headers';
-import { buildLabels, type Label } from './labels';
+import { buildLabels, isTotalLabel, type Label } from './labels';
 import { splitFragment } from './splitFragment';
+import { resolveTypeColumn } from './typeColumn';
 
 export interface Value {
   /** Undefined when the amount is unreadable. */
@@ -37,6 +38,9 @@ const MARKER = /^\(?([PVCD])\)?$|^\(([-+])\)$/;
 /** Labels with no three-letter word. Other such text is a quantity, or a detached "R$". */
 const SHORT_LABEL = /\b(?:I\.? ?R|V\.? ?[ART]|H\.? ?E|I\.N\.S\.S|D\.S\.R)\b|13[º°]/;
 
+/** A cell of the reference column, such as "20 dia(s)" or "6/12 avos". */
+const QUANTITY = /^\d[\d.,:/]* ?(?:dia|m[eê]s|hora|hr|avo)(?:e?s|\(e?s\))?$/i;
+const TYPED_RULE = /^[-=*]{4,}$/;
 const DATE = /\d\/\d\d\/\d/;
 
 const isAmount = ({ text }: Fragment): boolean => parseAmount(text) !== undefined;
@@ -89,6 +93,12 @@ function sortInReadingOrder(labels: Label[]): Label[] {
     .flatMap((row) => row.items.map(({ label }) => label));
 }
 
+/** The totals under a table do not keep to its columns, so a total's only amount is its value. */
+function omitReferences(label: Label, amounts: Fragment[], headers: Header[]): Fragment[] {
+  if (isTotalLabel(label.text) && amounts.length === 1) return amounts;
+  return amounts.filter((amount) => !isInReferenceColumn(headers, amount));
+}
+
 function toValue(amount: Fragment, headers: Header[], fragments: Fragment[]): Value {
   const { number, marker } = parseAmount(amount.text) ?? {};
   const markerCell = fragments.find(
@@ -107,13 +117,18 @@ export function findEntries(
   page: Page,
   inheritedHeaders: Header[],
 ): { entries: Entry[]; headers: Header[] } {
-  const fragments = page.fragments.flatMap((fragment) =>
-    isInLabelCell(fragment, page) ? [fragment] : splitFragment(fragment, page.fragments),
+  const fragments = resolveTypeColumn(
+    page.fragments
+      .filter(({ text }) => !TYPED_RULE.test(text))
+      .flatMap((fragment) =>
+        isInLabelCell(fragment, page) ? [fragment] : splitFragment(fragment, page.fragments),
+      ),
   );
   const headerFragments = findHeaderFragments(fragments, page.rules);
   const headers = [...inheritedHeaders, ...headerFragments.map(toHeader)];
   const content = fragments.filter((fragment) => !headerFragments.includes(fragment));
   const amounts = content
+    .filter(({ text }) => !MARKER.test(text))
     .filter((fragment) => isAmount(fragment) || isUnreadableAmount(fragment, content))
     .sort((first, second) => first.right - second.right);
   const labels = buildLabels(
@@ -121,17 +136,22 @@ export function findEntries(
     amounts,
     page.rules,
   );
-  const owners = labels.filter((label) => hasWord(label) || SHORT_LABEL.test(label.text));
-  const values = amounts
-    .filter((amount) => !isInReferenceColumn(headers, amount))
-    .map((amount) => ({ owner: findOwner(owners, amount, page.rules), amount }));
+  const owners = labels.filter(
+    (label) => (hasWord(label) && !QUANTITY.test(label.text)) || SHORT_LABEL.test(label.text),
+  );
+  const ownedAmounts = amounts.map((amount) => ({
+    owner: findOwner(owners, amount, page.rules),
+    amount,
+  }));
+  const listAmounts = (label: Label): Fragment[] =>
+    ownedAmounts.filter(({ owner }) => owner === label).map(({ amount }) => amount);
   const entries = sortInReadingOrder(
     labels.filter((label) => owners.includes(label) || DATE.test(label.text)),
   ).map((label) => ({
     label: label.text,
-    values: values
-      .filter(({ owner }) => owner === label)
-      .map(({ amount }) => toValue(amount, headers, content)),
+    values: omitReferences(label, listAmounts(label), headers).map((amount) =>
+      toValue(amount, headers, content),
+    ),
   }));
   return { entries, headers };
 }

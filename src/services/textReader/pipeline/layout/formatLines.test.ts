@@ -121,6 +121,42 @@ describe('an unruled statement', () => {
     ]);
   });
 
+  it('takes the section from a column of words, and drops its informative rows', () => {
+    const lines = formatDrawings(`
+      Vale         Desconto       50,00
+      Saldo        Provento    1.500,00
+      Encargos     Outros        120,00`);
+    expect(lines).toEqual(['PROVENTOS', 'Saldo 1.500,00', 'DESCONTOS', 'Vale 50,00']);
+  });
+
+  it('takes the section from a sign in parentheses', () => {
+    expect(formatDrawings('Aviso prévio    3.000,00 (-)')).toEqual([
+      'DESCONTOS',
+      'Aviso prévio 3.000,00',
+    ]);
+  });
+
+  it('does not take a quantity with its unit for the label', () => {
+    expect(formatDrawings('Saldo          20 dia(s)        2.000,00')).toEqual(['Saldo 2.000,00']);
+  });
+
+  it('keeps a total that stands under the reference column', () => {
+    const lines = formatDrawings(`
+      Descrição      Referência      Valor
+      Saldo               15,00   1.500,00
+
+      Líquido:         1.500,00`);
+    expect(lines).toEqual(['Saldo 1.500,00', 'Líquido: 1.500,00']);
+  });
+
+  it('separates abbreviated totals from the row above them', () => {
+    const lines = formatDrawings(`
+      Saldo                       1.500,00
+      ====================================
+      TOT.VENC.: 1.500,00   LIQ.: 1.500,00`);
+    expect(lines).toEqual(['Saldo 1.500,00', 'TOT.VENC.: 1.500,00', 'LIQ.: 1.500,00']);
+  });
+
   it('removes dot leaders', () => {
     expect(formatDrawings('Saldo de salário..........1.500,00')).toEqual([
       'Saldo de salário 1.500,00',

@@ -15,7 +15,7 @@ const TOTAL_LABELS: Record<DocumentSection, string> = {
   deduction: 'Total de descontos',
 };
 const UNREADABLE_AMOUNT = '?';
-const NET_LABEL = /l[ií]quido|a (?:receber|pagar)/i;
+const NET_LABEL = /\bl[ií]q|a (?:receber|pagar)/i;
 /** Moves the headers of a page above the top of the next one. */
 const PAGE_OFFSET = 10_000;
 

@@ -34,9 +34,9 @@ const CENTERED_AMOUNT_OFFSET = 0.35;
 const CODE = /^\d{1,5}(?:[.,]\d{1,2})?(?: ?[-–])?$/;
 /** A number that is followed by a unit, or is the "13" of "13 salário", is not a code. */
 const LEADING_CODE =
-  /^(?!13\b ?\D|\d+[.,]?\d* ?(?:dias?|horas?(?! ex)|avos|hs?|a|de)\b)\d{2,5}(?:[., ]\d{1,2})?[ .–-]+(?:\p{L}|13|1\/3|$)/iu;
+  /^(?!13\b ?\D|\d+[.,]?\d* ?(?:dias?|m[eê]s(?:es)?|horas?(?! ex)|avos|hs?|a|de)\b)\d{2,5}(?:[., ]\d{1,2})?[ .–-]+(?:\p{L}|13|1\/3|$)/iu;
 const TOTAL =
-  /^(?:total|totais|soma|(?:valor )?(?:rescisorio )?liquido(?! de \S*faltas)|(?:valor|saldo) a (?:receber|pagar))\b/;
+  /^(?:total|totais|tot|soma|liq|(?:valor )?(?:rescisorio )?liquido(?! de \S*faltas)|(?:valor|saldo) a (?:receber|pagar))\b/;
 
 /** The first line of a net total whose "líquido" wraps. */
 const TOTAL_PREFIX = /^valor rescisorio$/;
