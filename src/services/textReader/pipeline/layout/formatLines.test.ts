@@ -157,6 +157,28 @@ describe('an unruled statement', () => {
     expect(lines).toEqual(['Saldo 1.500,00', 'TOT.VENC.: 1.500,00', 'LIQ.: 1.500,00']);
   });
 
+  it('does not take a reference such as 15.00 for the code of the next table', () => {
+    expect(formatDrawings('048  Saldo    15.00  1.500,00  401  INSS    112,50')).toEqual([
+      '048 Saldo 1.500,00',
+      '401 INSS 112,50',
+    ]);
+  });
+
+  it('keeps two named fields apart', () => {
+    expect(formatDrawings('Salário: 3.000,00\nMotivo: Dispensa')).toEqual([
+      'Salário: 3.000,00',
+      'Motivo: Dispensa',
+    ]);
+  });
+
+  it('gives a total to its caption, not to the label under it', () => {
+    const lines = formatDrawings(`
+        Total bruto
+           1.500,00
+      Valor líquido     1.387,50`);
+    expect(lines).toEqual(['Total bruto 1.500,00', 'Valor líquido 1.387,50']);
+  });
+
   it('removes dot leaders', () => {
     expect(formatDrawings('Saldo de salário..........1.500,00')).toEqual([
       'Saldo de salário 1.500,00',

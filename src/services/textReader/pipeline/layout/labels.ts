@@ -38,6 +38,9 @@ const LEADING_CODE =
 const TOTAL =
   /^(?:total|totais|tot|soma|liq|(?:valor )?(?:rescisorio )?liquido(?! de \S*faltas)|(?:valor|saldo) a (?:receber|pagar))\b/;
 
+/** A field of the page header, such as "Salário: 3.000,00". */
+const NAMED_FIELD = /^\p{Lu}[\p{L} .]*:/u;
+
 /** The first line of a net total whose "líquido" wraps. */
 const TOTAL_PREFIX = /^valor rescisorio$/;
 
@@ -46,12 +49,16 @@ export const isTotalLabel = (text: string): boolean =>
 export const startsItem = (text: string): boolean => LEADING_CODE.test(text) || isTotalLabel(text);
 
 /** Joins a code with the label in the next column, and the parts of a widely spaced label. */
-function joinAlongLines(fragments: Fragment[], rules: Rules): Fragment[] {
+function joinAlongLines(fragments: Fragment[], amounts: Box[], rules: Rules): Fragment[] {
   return groupIntoRuns(fragments, (run, fragment) => {
     const gap = (fragment.left - run.right) / getHeight(fragment);
     const followsCode = run.items.length === 1 && CODE.test(run.items[0]?.text ?? '');
     if (CODE.test(fragment.text) || isTotalLabel(fragment.text)) return false;
-    if (followsCode && !LEADING_CODE.test(fragment.text)) return gap < MAX_CODE_GAP;
+    if (followsCode && !LEADING_CODE.test(fragment.text)) {
+      const isBetween = (amount: Box): boolean =>
+        isOnSameLine(amount, fragment) && run.left < amount.left && amount.left < fragment.left;
+      return gap < MAX_CODE_GAP && !amounts.some(isBetween);
+    }
     return gap < MAX_WORD_GAP && !hasVerticalRuleBetween(rules, run, fragment);
   }).map(({ items, ...box }) => ({ ...box, text: items.map(({ text }) => text).join(' ') }));
 }
@@ -80,7 +87,7 @@ function attachCodes(labels: Label[]): Label[] {
 
 /** Joins text fragments into labels. `amounts` tell a wrapped line from the next row. */
 export function buildLabels(fragments: Fragment[], amounts: Box[], rules: Rules): Label[] {
-  const lines = joinAlongLines(fragments, rules).sort(
+  const lines = joinAlongLines(fragments, amounts, rules).sort(
     (first, second) => getCenterY(first) - getCenterY(second),
   );
   const itemStarts = lines.filter(({ text }) => startsItem(text));
@@ -120,7 +127,7 @@ export function buildLabels(fragments: Fragment[], amounts: Box[], rules: Rules)
       getOverlapX(label, line) > 0 &&
       -getOverlapY(label, line) < MAX_LINE_GAP * label.lineHeight &&
       !hasHorizontalRuleBetween(rules, label, line);
-    if (!isAdjacent) return false;
+    if (!isAdjacent || (NAMED_FIELD.test(label.text) && NAMED_FIELD.test(line.text))) return false;
     if (startsItem(line.text)) return TOTAL_PREFIX.test(normalizeLabel(label.text));
     const lineAmount = findRowAmount(line, label.lineHeight);
     const labelAmount = findRowAmount(label, label.lineHeight);
