@@ -128,7 +128,7 @@ export function findEntries(
   const headers = [...inheritedHeaders, ...headerFragments.map(toHeader)];
   const content = fragments.filter((fragment) => !headerFragments.includes(fragment));
   const amounts = content
-    .filter(({ text }) => !MARKER.test(text))
+    .filter(({ text }) => !MARKER.test(text) && !SHORT_LABEL.test(text))
     .filter((fragment) => isAmount(fragment) || isUnreadableAmount(fragment, content))
     .sort((first, second) => first.right - second.right);
   const labels = buildLabels(

@@ -179,6 +179,10 @@ describe('an unruled statement', () => {
     expect(lines).toEqual(['Total bruto 1.500,00', 'Valor líquido 1.387,50']);
   });
 
+  it('does not take a short label for an unreadable amount of the column above it', () => {
+    expect(formatDrawings('Base  9,00\n\n\n      I.R.        15,00')).toContain('I.R. 15,00');
+  });
+
   it('removes dot leaders', () => {
     expect(formatDrawings('Saldo de salário..........1.500,00')).toEqual([
       'Saldo de salário 1.500,00',
