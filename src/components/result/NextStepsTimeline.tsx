@@ -50,7 +50,7 @@ export function NextStepsTimeline({
 }
 
 const styles = StyleSheet.create({
-  card: { padding: SPACING.lg, paddingBottom: 0 },
+  card: { paddingTop: SPACING.lg, paddingLeft: SPACING.lg, paddingRight: SPACING.sm },
   step: { flexDirection: 'row', gap: SPACING.md },
   rail: { alignItems: 'center', paddingTop: SPACING.xs, gap: SPACING.xs },
   dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: DOT_SIZE / 2 },
