@@ -140,6 +140,7 @@ describe('a termination result', () => {
     await calculateTermination();
     await pressButton('Calcular parcelas');
     expect(getField('Último salário')).toHaveDisplayValue('R$ 3.000,00');
+    expect(getField('Antepenúltimo salário')).toHaveDisplayValue('R$ 3.000,00');
 
     await pressButton('Calcular');
 

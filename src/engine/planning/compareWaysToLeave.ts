@@ -5,7 +5,7 @@ import type { DecimalString, IsoDate, TerminationInput, UnemploymentInput } from
 import { findItem, getItemAmount } from '../items';
 import { getSmallerMoney, parseMoney, sumMoney, toDecimalString } from '../money';
 import { getEffectiveReason, isNoticePaid, REASON_RULES } from '../termination/reasons';
-import { INTEGER_RANGES, MAXIMUM_AMOUNT } from '../validation/ranges';
+import { INTEGER_RANGES, MAXIMUM_AMOUNT, MAXIMUM_SALARY_COUNT } from '../validation/ranges';
 import { assertValidInput } from '../validation/validateInput';
 
 const WAYS_TO_LEAVE = ['withoutCause', 'agreement', 'resignation'] as const;
@@ -46,13 +46,14 @@ export function createUnemploymentInput(
   { facts }: TerminationBreakdown,
 ): UnemploymentInput {
   const salary = getSmallerMoney(parseMoney(facts.remuneration.total), parseMoney(MAXIMUM_AMOUNT));
+  const salaryCount = Math.min(Math.max(facts.serviceMonths, 1), MAXIMUM_SALARY_COUNT);
   const monthsWorked = facts.serviceMonths + facts.vacationMonthsOnNotice;
   return {
     type: 'unemployment',
     tableYear: getYear(endDate),
     referenceDate: endDate,
     reason: facts.effectiveReason,
-    last3Salaries: [toDecimalString(salary)],
+    last3Salaries: Array.from({ length: salaryCount }, () => toDecimalString(salary)),
     monthsWorkedLast36: Math.min(monthsWorked, INTEGER_RANGES.monthsWorkedLast36.maximum),
     priorRequests: 0,
   };
