@@ -20,6 +20,7 @@ import { UnreadableEntriesNotice } from './UnreadableEntriesNotice';
 /** In screen heights. Every card has a gesture handler, so few are kept mounted. */
 const RENDER_WINDOW_SIZE = 3;
 const FIRST_SCREEN_ROW_COUNT = 7;
+const BATCH_ROW_COUNT = 3;
 
 /** `entries` in sections by month, with the dialogs that rename and delete one. */
 export function EntryList({ entries }: { entries: HistoryEntry[] }): ReactElement {
@@ -43,6 +44,7 @@ export function EntryList({ entries }: { entries: HistoryEntry[] }): ReactElemen
         // Keyed by index, so that a search refills the mounted cards instead of replacing them.
         keyExtractor={(_entry, index) => String(index)}
         initialNumToRender={FIRST_SCREEN_ROW_COUNT}
+        maxToRenderPerBatch={BATCH_ROW_COUNT}
         windowSize={RENDER_WINDOW_SIZE}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

@@ -28,7 +28,7 @@ const PAYROLL_WORDS = `
   semanal servico sindical sindicato sld sobre sobreaviso social suspensao taxa telefone tempo
   terceiro terco termino ticket total trabalhada trabalhado trabalhador transferencia transito
   transporte trct treinamento trienio turno uniforme utilizado vale valor variavel veiculo vencida
-  vencimento verba viagem vida
+  vencimento venda verba viagem vida
 `
   .trim()
   .split(/\s+/);
