@@ -41,8 +41,6 @@ export function EntryList({ entries }: { entries: HistoryEntry[] }): ReactElemen
     <>
       <FlatList
         data={entries}
-        // Keyed by index, so that a search refills the mounted cards instead of replacing them.
-        keyExtractor={(_entry, index) => String(index)}
         initialNumToRender={FIRST_SCREEN_ROW_COUNT}
         maxToRenderPerBatch={BATCH_ROW_COUNT}
         windowSize={RENDER_WINDOW_SIZE}

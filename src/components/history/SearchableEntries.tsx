@@ -39,7 +39,8 @@ export function SearchableEntries({ entries }: { entries: HistoryEntry[] }): Rea
         />
       </ContentColumn>
       {matches.length > 0 ? (
-        <EntryList entries={matches} />
+        // A new list per query starts at the top and mounts only its first screen.
+        <EntryList key={deferredQuery} entries={matches} />
       ) : (
         <StateMessage
           icon="magnify-close"
