@@ -86,6 +86,14 @@ test.describe('generated layouts', () => {
       expect(await readAndScore(page, bytes, expected)).toEqual(EXACT_READING);
     });
   }
+
+  test('straightens the columns of a turned photo in deep shadow', async ({ browser, page }) => {
+    const { bytes, expected } = await generateDocument(browser, 207603666, 'photo');
+
+    const { missingLines } = await readAndScore(page, bytes, expected);
+
+    expect(missingLines.length / expected.lines.length).toBeLessThan(0.2);
+  });
 });
 
 test.describe('bad files', () => {

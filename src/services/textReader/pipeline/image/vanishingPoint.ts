@@ -9,6 +9,10 @@ export interface VanishingPoint {
   convergence: number;
 }
 
+interface Candidate extends VanishingPoint {
+  score: number;
+}
+
 interface Search {
   center: VanishingPoint;
   slopeRange: number;
@@ -22,9 +26,13 @@ const MAX_CONVERGENCE = 0.3;
 const COARSE_STEP = 0.01;
 /** Points times slope range. A narrow search affords the many points that thin column rules need. */
 const COARSE_BUDGET = 3000;
-const REFINEMENT_STEPS = [0.004, 0.0015];
+/** Coarse bins blur thin rules into the text beside them, so the best coarse score can be wrong. */
+const COARSE_CANDIDATE_COUNT = 12;
+const MEDIUM_STEP = 0.004;
+const FINE_STEP = 0.0015;
 
-function searchGrid({ xs, ys }: Points, search: Search): VanishingPoint {
+/** The candidates of the grid, best first. The center wins a tie. */
+function searchGrid({ xs, ys }: Points, search: Search): Candidate[] {
   const { center, slopeRange, convergenceRange, step } = search;
   const scoreOffsets = createAlignmentScorer(step);
   const offsets = new Float32Array(xs.length);
@@ -39,20 +47,24 @@ function searchGrid({ xs, ys }: Points, search: Search): VanishingPoint {
     return scoreOffsets(offsets);
   }
 
-  let best = center;
-  let bestScore = getScore(center);
+  const candidates = [{ ...center, score: getScore(center) }];
   for (let slope = -slopeRange; slope <= slopeRange; slope += step) {
     // Convergence moves a point by `x * y` times its change, so it needs half the resolution.
     for (let change = -convergenceRange; change <= convergenceRange; change += 2 * step) {
       const candidate = { slope: center.slope + slope, convergence: center.convergence + change };
-      const score = getScore(candidate);
-      if (score > bestScore) {
-        best = candidate;
-        bestScore = score;
-      }
+      candidates.push({ ...candidate, score: getScore(candidate) });
     }
   }
-  return best;
+  return candidates.sort((first, second) => second.score - first.score);
+}
+
+/** The best candidate within a few steps of any of `centers`. */
+function refineCandidates(points: Points, centers: Candidate[], step: number): Candidate {
+  return centers
+    .flatMap((center) =>
+      searchGrid(points, { center, slopeRange: 4 * step, convergenceRange: 10 * step, step }),
+    )
+    .reduce((best, candidate) => (candidate.score > best.score ? candidate : best));
 }
 
 /** Finds the family of lines that `points` lie on, within `slopeRange` of `expectedSlope`. */
@@ -67,9 +79,6 @@ export function findVanishingPoint(
     convergenceRange: MAX_CONVERGENCE,
     step: COARSE_STEP,
   });
-  return REFINEMENT_STEPS.reduce(
-    (center, step) =>
-      searchGrid(points, { center, slopeRange: 4 * step, convergenceRange: 10 * step, step }),
-    coarse,
-  );
+  const medium = refineCandidates(points, coarse.slice(0, COARSE_CANDIDATE_COUNT), MEDIUM_STEP);
+  return refineCandidates(points, [medium], FINE_STEP);
 }
