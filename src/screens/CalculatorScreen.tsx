@@ -28,7 +28,7 @@ const FORMS: Record<CalculatorType, ComponentType> = {
 };
 
 export function CalculatorScreen({ route }: ScreenProps<'Calculator'>): ReactElement {
-  const { type, prefill, reading } = route.params;
+  const { type, prefill, reading, isEditing } = route.params;
   const navigation = useAppNavigation();
   const calculate = useCalculate();
   const Form = FORMS[type];
@@ -49,7 +49,7 @@ export function CalculatorScreen({ route }: ScreenProps<'Calculator'>): ReactEle
         footer={<CalculateBar onSubmit={showResult} />}
       >
         <ScrollContent>
-          {reading && <PrefillNotice contract={reading.document.contract} />}
+          {reading && <PrefillNotice contract={reading.document.contract} isEditing={isEditing} />}
           <Form />
         </ScrollContent>
       </ScreenLayout>
