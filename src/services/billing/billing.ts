@@ -1,4 +1,4 @@
-export interface ProPurchase {
+interface ProPurchase {
   /** Proof of purchase. Never display or log it. */
   purchaseToken: string;
 }

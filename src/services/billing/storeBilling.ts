@@ -74,10 +74,9 @@ export class StoreBilling implements Billing {
   private readonly listeners = new Set<PurchaseListener>();
   /** By transaction id. An event and a promise can report the same purchase at once. */
   private readonly runningDeliveries = new Map<string, Promise<void>>();
-  private connection: Promise<boolean> | undefined;
 
   constructor() {
-    // Registered before the first connection, which replays the unfinished transactions.
+    // Registered before the first connection, on which StoreKit sends unfinished transactions.
     purchaseUpdatedListener((purchase) => {
       if (isProPurchase(purchase)) void this.processPurchase(purchase);
     });
@@ -126,14 +125,11 @@ export class StoreBilling implements Billing {
       const { isInternetReachable } = await getNetworkStateAsync();
       if (isInternetReachable === false) return { status: 'offline' };
 
-      this.connection ??= initConnection();
-      if (!(await this.connection)) throw new Error('initConnection() returned false');
+      // Play drops an idle connection without an event. On a live one, this returns at once.
+      if (!(await initConnection())) return { status: 'error' };
       return await operation();
     } catch (error) {
-      const outcome = toErrorOutcome(error);
-      // The error may be a dropped connection, so the next call connects again.
-      if (outcome.status === 'error' || outcome.status === 'offline') this.connection = undefined;
-      return outcome;
+      return toErrorOutcome(error);
     }
   }
 
