@@ -152,6 +152,7 @@ describe('document checks', () => {
 describe('a failed write', () => {
   test.each([
     ['database or disk is full (code 13 SQLITE_FULL)', 'diskFull'],
+    ['Failed to write value.Error Domain=NSCocoaErrorDomain Code=640 "Sem espaço."', 'diskFull'],
     ['Failed to write value.', 'failed'],
   ])('with "%s" is reported as %s and loses nothing', async (message, expectedCode) => {
     const getState = await launchWithFirstEntry();
@@ -186,6 +187,43 @@ describe('a failed write', () => {
 
     expect(await listLabelsAfterRelaunch()).toContain('Second');
   });
+
+  /** iOS updates its manifest in memory before it writes the manifest file. */
+  async function failManifestWrite(key: string, text: string) {
+    await AsyncStorage.multiSet([[key, text]]);
+    throw new Error('Failed to write manifest file.');
+  }
+
+  test('of a summary that stays in the iOS manifest is not taken for saved', async () => {
+    const getState = await launchHistory();
+    jest
+      .mocked(AsyncStorage.setItem)
+      .mockImplementationOnce((key, text) => AsyncStorage.multiSet([[key, text]]))
+      .mockImplementationOnce(failManifestWrite);
+    await expect(getState().saveCalculation(FIRST, 'First')).rejects.toThrow();
+
+    await getState().saveCalculation(FIRST, 'First');
+
+    expect(getState().entries).toMatchObject([{ label: 'First' }]);
+  });
+
+  test('of a new document check leaves no key in the iOS manifest', async () => {
+    const getState = await launchWithFirstEntry();
+    jest.mocked(AsyncStorage.setItem).mockImplementationOnce(failManifestWrite);
+
+    await expect(getState().saveDocumentCheck(FIRST, 'First', CHECK)).rejects.toThrow();
+
+    expect(await AsyncStorage.getItem(getCheckKey(FIRST.id, CHECK.id))).toBeNull();
+  });
+
+  test('of a new label keeps the entry', async () => {
+    const getState = await launchWithFirstEntry();
+    jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('Failed to write value.'));
+
+    await expect(getState().renameEntry(getState().entries[0]!, 'Renamed')).rejects.toThrow();
+
+    expect(await listLabelsAfterRelaunch()).toEqual(['First']);
+  });
 });
 
 describe('a corrupt record', () => {
@@ -219,6 +257,20 @@ describe('a corrupt record', () => {
     await AsyncStorage.setItem(getCalculationKey(FIRST.id), text);
 
     expect(await getErrorCode(getState().openEntry(FIRST.id))).toBe('unreadable');
+  });
+
+  test('in a summary is deleted on request, with its calculation and checks', async () => {
+    const getState = await launchHistory();
+    await getState().saveDocumentCheck(FIRST, 'First', CHECK);
+    await getState().saveCalculation(SECOND, 'Second');
+    await AsyncStorage.setItem(getSummaryKey(FIRST.id), '{');
+
+    await (await launchHistory())().deleteUnreadableEntries();
+
+    expect(await AsyncStorage.getAllKeys()).toEqual([
+      getCalculationKey(SECOND.id),
+      getSummaryKey(SECOND.id),
+    ]);
   });
 
   test('in a document check hides neither the result nor another check', async () => {

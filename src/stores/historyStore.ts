@@ -25,6 +25,7 @@ export interface HistoryState {
   ) => Promise<void>;
   renameEntry: (entry: HistoryEntry, label: string) => Promise<void>;
   deleteEntry: (entryId: string) => Promise<void>;
+  deleteUnreadableEntries: () => Promise<void>;
 }
 
 function sortNewestFirst<Item extends { createdAt: string }>(items: Item[]): Item[] {
@@ -78,8 +79,12 @@ export function createHistoryStore(getCurrentDate: () => Date): StoreApi<History
         enqueue(async () => {
           set({ status: 'loading' });
           try {
-            const { entries, unreadableEntryCount } = await storage.listEntries();
-            set({ status: 'ready', entries: sortNewestFirst(entries), unreadableEntryCount });
+            const { entries, unreadableEntries } = await storage.listEntries();
+            set({
+              status: 'ready',
+              entries: sortNewestFirst(entries),
+              unreadableEntryCount: unreadableEntries.length,
+            });
           } catch {
             set({ status: 'failed' });
           }
@@ -118,6 +123,12 @@ export function createHistoryStore(getCurrentDate: () => Date): StoreApi<History
           await storage.deleteEntry(entryId);
           set({ entries: get().entries.filter(({ id }) => id !== entryId) });
           setChecks(entryId, []);
+        }),
+
+      deleteUnreadableEntries: () =>
+        enqueue(async () => {
+          await storage.deleteUnreadableEntries();
+          set({ unreadableEntryCount: 0 });
         }),
     };
   });

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
-export interface SnackbarMessage {
+interface SnackbarMessage {
   text: string;
   action?: { label: string; onPress: () => void };
 }

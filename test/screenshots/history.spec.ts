@@ -64,6 +64,17 @@ defineScene('history-long-and-corrupt', (page) =>
   }),
 );
 
+defineScene('history-only-corrupt', (page) =>
+  openProHistory(page, { [getSummaryKey('corrupt')]: '{' }),
+);
+
+defineScene('history-delete-corrupt', async (page) => {
+  await openProHistory(page, { [getSummaryKey('first')]: '{', [getSummaryKey('second')]: '{' });
+  await page
+    .getByRole('button', { name: i18n.t('history:deleteUnreadable.action', { count: 2 }) })
+    .click();
+});
+
 defineScene('history-failed', async (page) => {
   await page.addInitScript(() => {
     Storage.prototype.key = () => {

@@ -30,6 +30,18 @@ export const history: Translation<typeof portuguese> = {
   },
   unreadableEntries_one: '1 saved calculation could not be read. It was not deleted.',
   unreadableEntries_other: '{{count}} saved calculations could not be read. They were not deleted.',
+  deleteUnreadable: {
+    action_one: 'Delete it',
+    action_other: 'Delete them',
+    title_one: 'Delete the calculation that does not open?',
+    title_other: 'Delete the {{count}} calculations that do not open?',
+    description_one:
+      'It will be removed from this phone with its document checks. The others stay in the history. This cannot be undone.',
+    description_other:
+      'They will be removed from this phone with their document checks. The others stay in the history. This cannot be undone.',
+    success_one: 'Calculation deleted.',
+    success_other: 'Calculations deleted.',
+  },
   unreadableChecks: 'A document check of this calculation could not be read.',
   label: { field: 'Calculation name', required: 'Enter a name so that you can find it later.' },
   suggestedLabel: {

@@ -27,6 +27,18 @@ export const history = {
   unreadableEntries_one: '1 cálculo salvo não pôde ser lido. Ele não foi apagado.',
   unreadableEntries_other:
     '{{count}} cálculos salvos não puderam ser lidos. Eles não foram apagados.',
+  deleteUnreadable: {
+    action_one: 'Excluir esse cálculo',
+    action_other: 'Excluir esses cálculos',
+    title_one: 'Excluir o cálculo que não abre?',
+    title_other: 'Excluir os {{count}} cálculos que não abrem?',
+    description_one:
+      'Ele e suas conferências de documento serão apagados deste celular. Os outros continuam no histórico. Não dá para desfazer.',
+    description_other:
+      'Eles e suas conferências de documento serão apagados deste celular. Os outros continuam no histórico. Não dá para desfazer.',
+    success_one: 'Cálculo excluído.',
+    success_other: 'Cálculos excluídos.',
+  },
   unreadableChecks: 'Uma conferência deste cálculo não pôde ser lida.',
   label: { field: 'Nome do cálculo', required: 'Escreva um nome para achar o cálculo depois.' },
   suggestedLabel: {

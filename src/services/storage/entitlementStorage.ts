@@ -12,7 +12,7 @@ const entitlementSchema = v.object({
   lastVerifiedAt: timestampSchema,
 });
 
-export type Entitlement = v.InferOutput<typeof entitlementSchema>;
+type Entitlement = v.InferOutput<typeof entitlementSchema>;
 
 /** Resolves with `undefined` when nothing valid is cached or the read fails. */
 export async function readEntitlement(): Promise<Entitlement | undefined> {

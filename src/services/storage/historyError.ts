@@ -1,5 +1,5 @@
 /** `limitReached`: too many entries. `diskFull`: no space left. `unreadable`: a corrupt record. */
-export type HistoryErrorCode = 'limitReached' | 'diskFull' | 'unreadable' | 'failed';
+type HistoryErrorCode = 'limitReached' | 'diskFull' | 'unreadable' | 'failed';
 
 export class HistoryError extends Error {
   constructor(readonly code: HistoryErrorCode) {
@@ -8,8 +8,8 @@ export class HistoryError extends Error {
   }
 }
 
-/** SQLite's message on Android, and the browser's in the preview. iOS gives no cause. */
-const DISK_FULL_PATTERN = /disk is full|quota/i;
+/** SQLITE_FULL on Android, NSFileWriteOutOfSpaceError on iOS, and the browser's quota error. */
+const DISK_FULL_PATTERN = /disk is full|NSCocoaErrorDomain Code=640|quota/i;
 
 /** Classifies anything that a history operation rejected with. */
 export function getHistoryErrorCode(error: unknown): HistoryErrorCode {

@@ -23,9 +23,9 @@ export interface HistoryEntry extends EntrySummary {
   checkCount: number;
 }
 
-export interface EntryList {
+interface EntryList {
   entries: HistoryEntry[];
-  unreadableEntryCount: number;
+  unreadableEntries: EntryKeys[];
 }
 
 export interface EntryContent {
@@ -42,6 +42,20 @@ async function readTexts(keys: string[]): Promise<(string | null)[]> {
   return keys.length === 0 ? [] : (await AsyncStorage.multiGet(keys)).map(([, text]) => text);
 }
 
+/**
+ * On iOS, a key whose write failed stays in AsyncStorage's in-memory manifest, and a retry would
+ * take it for saved. A new key is therefore removed after a failure.
+ */
+async function writeRecord(key: string, data: unknown): Promise<void> {
+  const isNewKey = (await AsyncStorage.getItem(key)) === null;
+  try {
+    await AsyncStorage.setItem(key, serializeRecord(data));
+  } catch (error) {
+    if (isNewKey) await AsyncStorage.removeItem(key).catch(() => undefined);
+    throw error;
+  }
+}
+
 /** Deletes the remains of interrupted saves, which no screen could show or delete. */
 async function deleteIncompleteEntries(groups: EntryKeys[]): Promise<void> {
   const keys = groups.filter(({ hasSummary }) => !hasSummary).flatMap(listEntryKeys);
@@ -49,7 +63,7 @@ async function deleteIncompleteEntries(groups: EntryKeys[]): Promise<void> {
   if (keys.length > 0) await AsyncStorage.multiRemove(keys).catch(() => undefined);
 }
 
-/** Reads only the summaries. A corrupt one is counted and left as it is. */
+/** Reads only the summaries. A corrupt one is reported and left as it is. */
 export async function listEntries(): Promise<EntryList> {
   const groups = [...(await readEntryKeys()).values()];
   await deleteIncompleteEntries(groups);
@@ -60,7 +74,9 @@ export async function listEntries(): Promise<EntryList> {
     const summary = parseRecord(texts[index] ?? null, entrySummarySchema);
     return summary?.id === entryId ? [{ ...summary, checkCount: checkKeys.length }] : [];
   });
-  return { entries, unreadableEntryCount: completeGroups.length - entries.length };
+  const readableIds = new Set(entries.map(({ id }) => id));
+  const unreadableEntries = completeGroups.filter(({ entryId }) => !readableIds.has(entryId));
+  return { entries, unreadableEntries };
 }
 
 export async function readEntry(entryId: string): Promise<EntryContent> {
@@ -77,7 +93,7 @@ export async function readEntry(entryId: string): Promise<EntryContent> {
 }
 
 export function writeSummary(summary: EntrySummary): Promise<void> {
-  return AsyncStorage.setItem(getSummaryKey(summary.id), serializeRecord(summary));
+  return writeRecord(getSummaryKey(summary.id), summary);
 }
 
 /** Resolves with false, having written nothing, when storage already holds `calculation.id`. */
@@ -91,17 +107,23 @@ export async function createEntry(
   if (entryCount >= MAX_ENTRY_COUNT) throw new HistoryError('limitReached');
 
   // The summary goes last: an entry exists only once it is complete.
-  await AsyncStorage.setItem(getCalculationKey(calculation.id), serializeRecord(calculation));
+  await writeRecord(getCalculationKey(calculation.id), calculation);
   await writeSummary(summary);
   return true;
 }
 
 export function writeCheck(entryId: string, check: DocumentCheck): Promise<void> {
-  return AsyncStorage.setItem(getCheckKey(entryId, check.id), serializeRecord(check));
+  return writeRecord(getCheckKey(entryId, check.id), check);
 }
 
 /** Deletes the entry with its document checks. */
 export async function deleteEntry(entryId: string): Promise<void> {
   const entryKeys = (await readEntryKeys()).get(entryId);
   if (entryKeys) await AsyncStorage.multiRemove(listEntryKeys(entryKeys));
+}
+
+/** Deletes every entry whose summary is unreadable, with its document checks. */
+export async function deleteUnreadableEntries(): Promise<void> {
+  const keys = (await listEntries()).unreadableEntries.flatMap(listEntryKeys);
+  if (keys.length > 0) await AsyncStorage.multiRemove(keys);
 }
