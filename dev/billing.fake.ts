@@ -7,7 +7,7 @@ import type {
 } from '../src/services/billing/billing';
 
 export const SCRIPTED_OUTCOMES = ['success', 'cancelled', 'pending', 'error', 'offline'] as const;
-export type ScriptedOutcome = (typeof SCRIPTED_OUTCOMES)[number];
+type ScriptedOutcome = (typeof SCRIPTED_OUTCOMES)[number];
 
 export interface BillingScript {
   /** The answer to `buy`. `error` and `offline` are the answer to every other call too. */

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useServices } from '../contexts/AppContext';
 import type { ProductOutcome } from '../services/billing/billing';
 
-export type ProProduct = ProductOutcome | { status: 'loading' };
+type ProProduct = ProductOutcome | { status: 'loading' };
 
 /** Loads the store's price on mount, and again after `reloadProduct`. */
 export function useProProduct(): { product: ProProduct; reloadProduct: () => void } {

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { FakeBilling } from '../../dev/billing.fake';
 import { openTab, pressButton } from '../support/actions';
 import { calculateTermination } from '../support/calculators';
 import { renderApp } from '../support/renderApp';
@@ -38,15 +39,57 @@ test('History is locked and leads to the Pro screen', async () => {
   expect(await findProScreen()).toBeVisible();
 });
 
-test('after buying, the user is back on the same result and can save it', async () => {
-  await renderApp();
-  await calculateTermination();
-  await pressButton('Salvar');
+describe('returning from the Pro screen', () => {
+  async function buyPro() {
+    await pressButton(/^Comprar/);
+    await pressButton('Continuar');
+  }
 
-  await pressButton(/^Comprar/);
-  await pressButton('Continuar');
+  test('with Pro resumes Save on the same result', async () => {
+    await renderApp();
+    await calculateTermination();
+    await pressButton('Salvar');
 
-  expect(screen.getByText('R$ 10.337,64')).toBeVisible();
-  await pressButton('Salvar');
-  expect(screen.getByText('Salvar no histórico')).toBeVisible();
+    await buyPro();
+
+    expect(screen.getByText('R$ 10.337,64')).toBeVisible();
+    expect(screen.getByText('Salvar no histórico')).toBeVisible();
+  });
+
+  test('with Pro exports the report once', async () => {
+    const exportReport = jest.fn();
+    await renderApp({ reportExporter: { exportReport } });
+    await calculateTermination();
+    await pressButton('Relatório PDF');
+
+    await buyPro();
+
+    expect(exportReport).toHaveBeenCalledTimes(1);
+  });
+
+  test('with Pro opens the document check', async () => {
+    await renderApp();
+    await calculateTermination();
+    await pressButton(/^Conferir/);
+
+    await buyPro();
+
+    expect(await screen.findByRole('button', { name: /Abrir PDF/ })).toBeVisible();
+  });
+
+  test('without Pro drops the action, even if Pro arrives later', async () => {
+    const billing = new FakeBilling();
+    const exportReport = jest.fn();
+    await renderApp({ billing, reportExporter: { exportReport } });
+    await calculateTermination();
+    await pressButton('Relatório PDF');
+
+    await pressButton('Fechar');
+    await act(() => billing.completePurchase());
+    await pressButton(/^Conferir/);
+    await pressButton('Voltar');
+
+    expect(screen.getByText('R$ 10.337,64')).toBeVisible();
+    expect(exportReport).not.toHaveBeenCalled();
+  });
 });
