@@ -17,8 +17,8 @@ beforeEach(async () => {
   await pressButton('Calendário: Admissão');
 });
 
-it('opens the calendar on the typed date', () => {
-  expect(getPickerProps().value).toEqual(new Date(2024, 2, 15));
+it('opens the calendar at noon of the typed date', () => {
+  expect(getPickerProps().value).toEqual(new Date(2024, 2, 15, 12));
 });
 
 it('writes the picked day into the field', async () => {
@@ -29,3 +29,18 @@ it('writes the picked day into the field', async () => {
 
   expect(getField('Admissão')).toHaveDisplayValue('31/12/2023');
 });
+
+if (Platform.OS === 'android') {
+  it("labels the system dialog's buttons in the app's language", () => {
+    expect(getPickerProps()).toMatchObject({
+      positiveButton: { label: 'Confirmar' },
+      negativeButton: { label: 'Cancelar' },
+    });
+  });
+
+  it('unmounts a system dialog that failed to open, so that the next press opens it', async () => {
+    await act(async () => getPickerProps().onError(new Error('E_NO_ACTIVITY')));
+
+    expect(screen.UNSAFE_queryByType(DateTimePicker)).toBeNull();
+  });
+}

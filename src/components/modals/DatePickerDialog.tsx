@@ -6,8 +6,8 @@ import { Platform, StyleSheet } from 'react-native';
 
 import type { IsoDate } from '../../engine';
 import { useAppTheme } from '../../hooks/useAppTheme';
-import { toLocalIsoDate } from '../../services/localDate';
 import { useLanguage } from '../../hooks/useLanguage';
+import { toLocalIsoDate } from '../../services/localDate';
 import { ActionButton } from '../layouts/ActionButton';
 import { AppDialog } from './AppDialog';
 
@@ -19,8 +19,17 @@ interface DatePickerDialogProps {
   onDismiss: () => void;
 }
 
+/**
+ * Both pickers keep the time of day of their value. At midnight, any difference between the
+ * system's and JavaScript's UTC offset for a past date would change the day.
+ */
+function toLocalNoon(date: IsoDate): Date {
+  return parseISO(`${date}T12:00`);
+}
+
 /** Android's picker is a dialog of its own. */
 function SystemDialog({ initialDate, onSelect, onDismiss }: DatePickerDialogProps): ReactElement {
+  const { t } = useTranslation();
   const handleValueChange = useCallback(
     (_event: unknown, date: Date) => onSelect(toLocalIsoDate(date)),
     [onSelect],
@@ -28,9 +37,12 @@ function SystemDialog({ initialDate, onSelect, onDismiss }: DatePickerDialogProp
   return (
     <DateTimePicker
       mode="date"
-      value={parseISO(initialDate)}
+      value={toLocalNoon(initialDate)}
+      positiveButton={{ label: t('confirm') }}
+      negativeButton={{ label: t('cancel') }}
       onValueChange={handleValueChange}
       onDismiss={onDismiss}
+      onError={onDismiss}
     />
   );
 }
@@ -45,7 +57,7 @@ function WheelDialog({
   const { t } = useTranslation();
   const { dark } = useAppTheme();
   const language = useLanguage();
-  const [date, setDate] = useState(() => parseISO(initialDate));
+  const [date, setDate] = useState(() => toLocalNoon(initialDate));
   return (
     <AppDialog
       title={title}
