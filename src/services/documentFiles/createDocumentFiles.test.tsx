@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import { createDocumentFiles } from './createDocumentFiles';
 import { NO_EDIT } from './photoGeometry';
@@ -12,6 +13,7 @@ jest.mock('./renderPhotoEdit');
 const picker = jest.mocked(ImagePicker);
 const PHOTO = { uri: 'file:///cache/a.jpg', width: 3000, height: 4000, mimeType: 'image/jpeg' };
 const EDITED_URI = 'file:///cache/edited.jpg';
+const IMPORTED_URI = 'file:///cache/document.pdf';
 
 function setCameraPermission(granted: boolean, canAskAgain: boolean) {
   const { GRANTED, DENIED } = ImagePicker.PermissionStatus;
@@ -24,7 +26,11 @@ function setCameraPermission(granted: boolean, canAskAgain: boolean) {
 }
 
 function createFiles() {
-  const cache = { deleteCopy: jest.fn(), deleteLeftovers: jest.fn() };
+  const cache = {
+    importPdf: async () => IMPORTED_URI,
+    deleteCopy: jest.fn(),
+    deleteLeftovers: jest.fn(),
+  };
   return { cache, files: createDocumentFiles(cache) };
 }
 
@@ -59,6 +65,13 @@ test('an image that Android could not measure is corrupt', async () => {
 test('a cancelled file picker resolves with null', async () => {
   jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
   await expect(createFiles().files.choosePdf()).resolves.toBeNull();
+});
+
+test('a picked PDF is imported into the cache on iOS only', async () => {
+  const asset = { uri: 'file:///picked/termo.pdf', name: 'termo.pdf', lastModified: 0 };
+  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [asset] });
+  const expectedUri = Platform.OS === 'ios' ? IMPORTED_URI : asset.uri;
+  await expect(createFiles().files.choosePdf()).resolves.toBe(expectedUri);
 });
 
 test.each([

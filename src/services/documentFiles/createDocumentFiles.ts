@@ -75,14 +75,18 @@ export function createDocumentFiles(cache: CopyCache): DocumentFiles {
     },
 
     async choosePdf() {
+      // iOS already hands over a copy, but in a directory that `deleteLeftovers` does not cover.
+      const isIos = Platform.OS === 'ios';
       const { assets } = await getDocumentAsync({
         type: 'application/pdf',
         base64: false,
-        // iOS already hands over a copy. A second one would leave the first behind.
-        copyToCacheDirectory: Platform.OS !== 'ios',
+        copyToCacheDirectory: !isIos,
       }).catch(rejectWith('pickerFailed'));
       const [asset] = assets ?? [];
-      return asset ? trackCopy(asset.uri) : null;
+      if (!asset) return null;
+      trackCopy(asset.uri);
+      if (!isIos) return asset.uri;
+      return trackCopy(await cache.importPdf(asset.uri).catch(rejectWith('pickerFailed')));
     },
 
     async editPhoto(photo, edit) {

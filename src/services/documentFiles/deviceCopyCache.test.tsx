@@ -1,6 +1,9 @@
 import { File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 
 import { deviceCopyCache } from './deviceCopyCache';
+
+jest.mock('expo-image', () => ({ Image: { clearDiskCache: jest.fn() } }));
 
 function createCachedFile(directoryName: string, name: string) {
   const file = new File(Paths.cache, directoryName, name);
@@ -23,4 +26,19 @@ test('leftovers are deleted, except the retained photo', () => {
   const retainedPhoto = createCachedFile('ImagePicker', 'c.jpg');
   deviceCopyCache.deleteLeftovers(retainedPhoto.uri);
   expect([leftover.exists, retainedPhoto.exists]).toEqual([false, true]);
+});
+
+test("leftovers include expo-image's disk cache", () => {
+  jest.mocked(Image.clearDiskCache).mockClear();
+  deviceCopyCache.deleteLeftovers();
+  expect(Image.clearDiskCache).toHaveBeenCalledTimes(1);
+});
+
+test('an imported PDF is moved, and is deleted as a leftover', async () => {
+  const pickedFile = createCachedFile('Inbox', 'termo.pdf');
+  const importedFile = new File(await deviceCopyCache.importPdf(pickedFile.uri));
+  expect([pickedFile.exists, importedFile.exists]).toEqual([false, true]);
+
+  deviceCopyCache.deleteLeftovers();
+  expect(importedFile.exists).toBe(false);
 });

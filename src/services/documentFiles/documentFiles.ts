@@ -39,8 +39,10 @@ export interface DocumentFiles {
   recoverPhoto(): Promise<Photo | null>;
 }
 
-/** Where the pickers and the image manipulator write their copies. Neither call throws. */
+/** Where the pickers and the image manipulator write their copies. No deletion throws. */
 export interface CopyCache {
+  /** Moves a PDF from outside the cache into it, and resolves with its new URI. */
+  importPdf(uri: string): Promise<string>;
   deleteCopy(uri: string): void;
   deleteLeftovers(retainedUri?: string): void;
 }
