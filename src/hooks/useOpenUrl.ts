@@ -1,4 +1,4 @@
-import { openBrowserAsync } from 'expo-web-browser';
+import { openBrowserAsync, WebBrowserPresentationStyle } from 'expo-web-browser';
 import { useTranslation } from 'react-i18next';
 
 import { useSnackbar } from './useSnackbar';
@@ -8,6 +8,9 @@ export function useOpenUrl(): (url: string) => void {
   const { t } = useTranslation();
   const showSnackbar = useSnackbar();
   return (url) => {
-    openBrowserAsync(url).catch(() => showSnackbar({ text: t('linkFailed') }));
+    // At full screen, iOS would draw the app's white status bar over Safari's white toolbar.
+    openBrowserAsync(url, { presentationStyle: WebBrowserPresentationStyle.PAGE_SHEET }).catch(() =>
+      showSnackbar({ text: t('linkFailed') }),
+    );
   };
 }

@@ -94,5 +94,6 @@ it('opens the official page of a legal reference', async () => {
 
   expect(openBrowserAsync).toHaveBeenCalledWith(
     expect.stringContaining('planalto.gov.br/ccivil_03/decreto-lei/del5452compilado.htm'),
+    { presentationStyle: 'pageSheet' },
   );
 });

@@ -22,7 +22,10 @@ jest.mock('expo-localization', () => ({
   useLocales: jest.fn(() => [{ languageCode: 'pt', languageTag: 'pt-BR' }]),
 }));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
-jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => ({})) }));
+jest.mock('expo-web-browser', () => ({
+  ...jest.requireActual('expo-web-browser'),
+  openBrowserAsync: jest.fn(async () => ({})),
+}));
 
 // The date picker has no mock of its own, and on Android it requires these four native modules.
 const mockCreatePickerModule = () => ({
