@@ -7,6 +7,7 @@ function createPhoneProject(platform) {
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: [
       '<rootDir>/test/setup/phone.ts',
+      '<rootDir>/test/setup/drawerWarning.ts',
       '<rootDir>/test/setup/placeholderWarning.ts',
     ],
     moduleNameMapper: {
