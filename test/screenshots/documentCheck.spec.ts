@@ -1,10 +1,12 @@
 import type { Page } from '@playwright/test';
 
+import { CAMERA_REFUSAL_KEY } from '../../dev/cameraRefusal.fake';
 import { i18n } from '../../src/locales/i18n';
 import { grantPro } from '../e2e/billing';
 import { getButton } from '../e2e/calculators';
 import { openDocumentCheck, photographLines, pickFile, printPdf } from '../e2e/documentCheck';
 import { openPreview } from '../e2e/preview';
+import { seedStorage } from '../e2e/storage';
 import { SHORT_NOTICE_FORM_LINES, SHORT_NOTICE_STATEMENT_LINES } from '../fixtures/documentLines';
 import { defineScene } from './defineScene';
 
@@ -65,6 +67,13 @@ async function openBlankItems(page: Page) {
   await getButton(page, t('review.listItems')).click();
 }
 
+async function refuseCamera(page: Page, code: 'cameraDenied' | 'cameraBlocked') {
+  await seedStorage(page, { [CAMERA_REFUSAL_KEY]: code });
+  await openDocumentCheck(page);
+  await getButton(page, t('source.takePhoto.title')).click();
+  await page.getByText(t(`failures.${code}.title`)).waitFor();
+}
+
 defineScene('document-source', openDocumentCheck);
 
 defineScene('document-pick-error', async (page) => {
@@ -77,17 +86,9 @@ defineScene('document-pick-error', async (page) => {
   await page.getByText(t('failures.corruptPhoto.title')).waitFor();
 });
 
-defineScene('document-camera-denied', async (page) => {
-  await openDocumentCheck(page);
-  // The browser's picker has no permission prompt, so its input throws Android's refusal.
-  await page.evaluate(() => {
-    HTMLInputElement.prototype.setAttribute = () => {
-      throw Object.assign(new Error('Denied'), { code: 'ERR_USER_REJECTED_PERMISSIONS' });
-    };
-  });
-  await getButton(page, t('source.takePhoto.title')).click();
-  await page.getByText(t('failures.cameraDenied.title')).waitFor();
-});
+defineScene('document-camera-denied', (page) => refuseCamera(page, 'cameraDenied'));
+
+defineScene('document-camera-blocked', (page) => refuseCamera(page, 'cameraBlocked'));
 
 defineScene('document-crop', openCrop);
 
