@@ -5,6 +5,8 @@ const APPLICATION_ID = 'br.com.acertocerto.app';
 const BUILD_NUMBER = 1;
 const BRAND_COLOR = '#0088CE';
 const DARK_SPLASH_COLOR = '#0B3550';
+/** The `primary` color of each palette. */
+const ACCENT_COLORS = { light: '#0073B1', dark: '#8CCDFF' };
 
 /** Room for 1,000 saved terminations with their document checks. See docs/storage.md. */
 const ANDROID_DATABASE_SIZE_IN_MB = 100;
@@ -78,6 +80,7 @@ const config: ExpoConfig = {
         dark: { backgroundColor: DARK_SPLASH_COLOR },
       },
     ],
+    ['./plugins/withAccentColor.ts', ACCENT_COLORS],
     './plugins/withDataExtractionRules.ts',
     ['./plugins/withDatabaseSize.ts', { sizeInMb: ANDROID_DATABASE_SIZE_IN_MB }],
   ],

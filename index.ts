@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { File } from 'expo-file-system';
+import { Appearance } from 'react-native';
 
 import { createApp } from './src/App';
 import { ProBanner } from './src/components/pro/ProBanner';
@@ -15,6 +16,7 @@ registerRootComponent(
     AdSlot: ProBanner,
     reportExporter: createPdfReportExporter(),
     getCurrentDate: () => new Date(),
+    setNativeColorScheme: Appearance.setColorScheme,
     documentFiles: createDocumentFiles(deviceCopyCache),
     ...createTextReader((uri) => new File(uri)),
   }),

@@ -1,5 +1,5 @@
 import { registerRootComponent } from 'expo';
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 
 import { createApp } from '../src/App';
 import { createDocumentFiles } from '../src/services/documentFiles/createDocumentFiles';
@@ -9,6 +9,7 @@ import { createTextReader } from '../src/services/textReader/createTextReader';
 import { AdPlaceholder } from './AdPlaceholder';
 import { BillingPanel } from './BillingPanel';
 import { browserCopyCache } from './browserCopyCache';
+import { withCameraRefusal } from './cameraRefusal.fake';
 import { fetchDocumentFile } from './fetchDocumentFile';
 import { PersistentFakeBilling } from './persistentBilling.fake';
 import { createBrowserReportExporter } from './reportExporter.fake';
@@ -24,8 +25,13 @@ const App = createApp({
   AdSlot: AdPlaceholder,
   reportExporter: createReportExporter(),
   getCurrentDate: () => new Date(),
-  documentFiles: createDocumentFiles(
-    Platform.select({ native: deviceCopyCache, default: browserCopyCache }),
+  // react-native-web has no `Appearance.setColorScheme`.
+  setNativeColorScheme: Platform.select({
+    native: Appearance.setColorScheme,
+    default: () => undefined,
+  }),
+  documentFiles: withCameraRefusal(
+    createDocumentFiles(Platform.select({ native: deviceCopyCache, default: browserCopyCache })),
   ),
   ...createTextReader(fetchDocumentFile),
 });

@@ -4,6 +4,8 @@ import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs'
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { DARK_PALETTE, LIGHT_PALETTE } from '../src/constants/palette';
+
 const PREBUILD_TIMEOUT_MS = 240_000;
 const PREBUILD_INPUTS = ['app.config.ts', 'package.json', 'assets', 'plugins'];
 
@@ -88,6 +90,21 @@ describe('Android', () => {
     const activity = AndroidConfig.Manifest.getMainActivityOrThrow(await readManifest());
 
     expect(activity.$).toMatchObject({ 'android:screenOrientation': 'portrait' });
+  });
+
+  test.each([
+    ['values', LIGHT_PALETTE.primary],
+    ['values-night', DARK_PALETTE.primary],
+  ])('defines the accent color in %s as %s', (directory, color) => {
+    expect(readProjectFile(`android/app/src/main/res/${directory}/colors.xml`)).toContain(
+      `<color name="colorAccent">${color}</color>`,
+    );
+  });
+
+  test('uses the accent color in the app theme', () => {
+    expect(readProjectFile('android/app/src/main/res/values/styles.xml')).toContain(
+      '<item name="colorAccent">@color/colorAccent</item>',
+    );
   });
 
   test('raises the AsyncStorage database limit', () => {

@@ -5,15 +5,20 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { DARK_THEME, LIGHT_THEME, type AppTheme } from '../constants/theme';
-import { useStores } from '../contexts/AppContext';
+import { useServices, useStores } from '../contexts/AppContext';
 
-/** The theme that the user or the device chooses. It also colors the native root view. */
+/** The theme that the user or the device chooses. It also applies it to the native views. */
 export function useSelectedTheme(): AppTheme {
   const preference = useStore(useStores().preferences, (state) => state.preferences.theme);
+  const { setNativeColorScheme } = useServices();
   const systemScheme = useColorScheme();
   const isMotionReduced = useReducedMotion();
   const scheme = preference === 'system' ? systemScheme : preference;
   const theme = scheme === 'dark' ? DARK_THEME : LIGHT_THEME;
+
+  useEffect(() => {
+    setNativeColorScheme(preference === 'system' ? 'unspecified' : preference);
+  }, [preference, setNativeColorScheme]);
 
   useEffect(() => {
     void setBackgroundColorAsync(theme.colors.background);

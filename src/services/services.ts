@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { ColorSchemeName } from 'react-native';
 
 import type { Billing } from './billing/billing';
 import type { DocumentFiles } from './documentFiles/documentFiles';
@@ -12,6 +13,8 @@ export interface Services {
   AdSlot: ComponentType;
   reportExporter: ReportExporter;
   getCurrentDate: () => Date;
+  /** Themes what the system draws for the app: the date picker, the iOS keyboard and sheets. */
+  setNativeColorScheme: (scheme: ColorSchemeName) => void;
   documentFiles: DocumentFiles;
   textReader: TextReader;
   /** Mounted once, for the life of the app; `textReader` runs inside it. */

@@ -49,6 +49,15 @@ it('applies the chosen theme', async () => {
   expect(screen.getByText('Tema')).toHaveStyle({ color: DARK_PALETTE.text });
 });
 
+it('applies the chosen theme to native views', async () => {
+  const setNativeColorScheme = jest.fn();
+  await renderApp({ setNativeColorScheme });
+
+  await choosePreference('Tema', 'Escuro');
+
+  expect(setNativeColorScheme.mock.calls).toEqual([['unspecified'], ['dark']]);
+});
+
 it('says so when a choice cannot be stored', async () => {
   await renderApp();
   jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('disk full'));

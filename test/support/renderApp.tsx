@@ -17,6 +17,7 @@ export async function renderApp(overrides: Partial<Services> = {}) {
     AdSlot: AdPlaceholder,
     reportExporter: { exportReport: jest.fn() },
     getCurrentDate: () => TEST_DATE,
+    setNativeColorScheme: jest.fn(),
     documentFiles: createFakeDocumentFiles(),
     textReader: createFakeTextReader(),
     TextReaderHost: () => null,
