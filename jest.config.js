@@ -5,15 +5,7 @@ function createPhoneProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/{src,test,dev}/**/*.test.tsx'],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: [
-      '<rootDir>/test/setup/phone.ts',
-      '<rootDir>/test/setup/drawerWarning.ts',
-      '<rootDir>/test/setup/placeholderWarning.ts',
-    ],
-    moduleNameMapper: {
-      '^react-native-gesture-handler/ReanimatedSwipeable$':
-        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
-    },
+    setupFilesAfterEnv: ['<rootDir>/test/setup/phone.ts', '<rootDir>/test/setup/drawerWarning.ts'],
     transformIgnorePatterns: [
       '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@gorhom|standard-navigation))',
     ],

@@ -22,6 +22,8 @@ export const LIGHT_PALETTE = {
   errorContainer: '#FDE7EA',
   warning: '#7A4F00',
   warningContainer: '#FFF0CF',
+  /** Android draws it opaque over the selected text, unless it has its own alpha. */
+  textSelection: 'rgba(0, 115, 177, 0.54)',
   backdrop: 'rgba(15, 21, 27, 0.5)',
 };
 
@@ -48,6 +50,7 @@ export const DARK_PALETTE: Palette = {
   errorContainer: '#4A1820',
   warning: '#F5C869',
   warningContainer: '#3E2F0B',
+  textSelection: 'rgba(140, 205, 255, 0.54)',
   backdrop: 'rgba(0, 0, 0, 0.6)',
 };
 

@@ -104,6 +104,6 @@ export function createDefaultValues(type: CalculatorType, currentDate: IsoDate):
     monthsWorked: '12',
     monthlyHours: String(getDefaultMonthlyHours(currentDate)),
     weeklyRestDayCount: 'byLaw',
-    ...countMonthDayTexts(currentDate, 'byLaw'),
+    ...(type === 'overtime' && countMonthDayTexts(currentDate, 'byLaw')),
   };
 }

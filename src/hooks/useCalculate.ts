@@ -1,18 +1,34 @@
 import { randomUUID } from 'expo-crypto';
+import { useCallback, useRef } from 'react';
 
 import { useServices } from '../contexts/AppContext';
 import { calculateBreakdown, type CalcInput } from '../engine';
 import { explainBreakdown, type Calculation } from '../explanation';
 import { useLanguage } from './useLanguage';
 
-/** Returns the function that calculates a valid input and explains it in the user's language. */
+type Outcome = Pick<Calculation, 'breakdown' | 'result'>;
+
+/**
+ * Returns the function that calculates a valid input and explains it in the user's language.
+ * Repeating the last input reuses its outcome, under a new id and time.
+ */
 export function useCalculate(): (input: CalcInput) => Calculation {
   const { getCurrentDate } = useServices();
   const language = useLanguage();
-  return (input) => {
-    const breakdown = calculateBreakdown(input);
-    const computedAt = getCurrentDate().toISOString();
-    const result = explainBreakdown(breakdown, { input, language, computedAt });
-    return { id: randomUUID(), input, breakdown, result };
-  };
+  const last = useRef<Outcome & { key: string }>(null);
+
+  return useCallback(
+    (input) => {
+      const computedAt = getCurrentDate().toISOString();
+      const key = JSON.stringify([language, input]);
+      if (last.current?.key !== key) {
+        const breakdown = calculateBreakdown(input);
+        const result = explainBreakdown(breakdown, { input, language, computedAt });
+        last.current = { key, breakdown, result };
+      }
+      const { breakdown, result } = last.current;
+      return { id: randomUUID(), input, breakdown, result: { ...result, computedAt } };
+    },
+    [getCurrentDate, language],
+  );
 }

@@ -14,9 +14,9 @@ import { ScreenLayout } from '../components/layouts/ScreenLayout';
 import { ScrollContent } from '../components/layouts/ScrollContent';
 import type { ScreenProps } from '../constants/routes';
 import { isTerminationCalculation } from '../documents';
-import type { CalcInput, CalculatorType } from '../engine';
+import type { CalculatorType } from '../engine';
+import type { Calculation } from '../explanation';
 import { useAppNavigation } from '../hooks/useAppNavigation';
-import { useCalculate } from '../hooks/useCalculate';
 
 const FORMS: Record<CalculatorType, ComponentType> = {
   termination: TerminationForm,
@@ -30,11 +30,9 @@ const FORMS: Record<CalculatorType, ComponentType> = {
 export function CalculatorScreen({ route }: ScreenProps<'Calculator'>): ReactElement {
   const { type, prefill, reading, isEditing } = route.params;
   const navigation = useAppNavigation();
-  const calculate = useCalculate();
   const Form = FORMS[type];
 
-  function showResult(input: CalcInput): void {
-    const calculation = calculate(input);
+  function showResult(calculation: Calculation): void {
     if (reading && isTerminationCalculation(calculation)) {
       navigation.navigate('DocumentComparison', { calculation, reading });
     } else {
@@ -48,7 +46,7 @@ export function CalculatorScreen({ route }: ScreenProps<'Calculator'>): ReactEle
         appBar={<CalculatorAppBar type={type} />}
         footer={<CalculateBar onSubmit={showResult} />}
       >
-        <ScrollContent>
+        <ScrollContent hasInputs>
           {reading && <PrefillNotice contract={reading.document.contract} isEditing={isEditing} />}
           <Form />
         </ScrollContent>

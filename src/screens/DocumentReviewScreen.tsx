@@ -52,7 +52,7 @@ export function DocumentReviewScreen({ route }: ScreenProps<'DocumentReview'>): 
         />
       }
     >
-      <ScrollContent>
+      <ScrollContent hasInputs>
         <StepIndicator step="review" />
         {failure && <ReadFailureNotice failure={failure} onChooseAgain={chooseAgain} />}
         <StepHeading title={t(`review.${mode}.title`)} hint={t(`review.${mode}.hint`)} />

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { StackedBar } from '../components/charts/StackedBar';
 import { SavedCheckList } from '../components/documents/SavedCheckList';
@@ -11,6 +12,7 @@ import { Notice } from '../components/layouts/Notice';
 import { ScreenLayout } from '../components/layouts/ScreenLayout';
 import { ScrollContent } from '../components/layouts/ScrollContent';
 import { AppBar } from '../components/navigation/AppBar';
+import { countVisibleRows } from '../components/result/countVisibleRows';
 import { InputSummary } from '../components/result/InputSummary';
 import { ResultActions } from '../components/result/ResultActions';
 import { ResultItemSections } from '../components/result/ResultItemSections';
@@ -25,6 +27,7 @@ export function ResultScreen({ route }: ScreenProps<'Result'>): ReactElement {
   const { input, result } = calculation;
   const { t } = useTranslation('result');
   const editCalculation = useEditCalculation(input);
+  const visibleRowCount = countVisibleRows(result, useWindowDimensions().height);
   return (
     <ScreenLayout
       appBar={
@@ -47,8 +50,12 @@ export function ResultScreen({ route }: ScreenProps<'Result'>): ReactElement {
             <StackedBar {...result.distribution} />
           </FlatCard>
         )}
-        <ResultItemSections type={input.type} items={result.items} />
-        <DeferredContent>
+        <ResultItemSections
+          type={input.type}
+          items={result.items}
+          initialRowCount={visibleRowCount}
+        />
+        <DeferredContent isUrgent={result.items.length < visibleRowCount}>
           {result.notes.length > 0 && <Notice tone="info" text={result.notes.join('\n\n')} />}
           {isTerminationCalculation(calculation) && <TerminationAdvice calculation={calculation} />}
           <InputSummary inputs={result.inputSummary} />

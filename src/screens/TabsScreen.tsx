@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DrawerContent } from '../components/navigation/DrawerContent';
+import { PreloadedContent } from '../components/navigation/PreloadedContent';
 import { TabBar } from '../components/navigation/TabBar';
 import type { TabParams } from '../constants/routes';
 import { useAppTheme } from '../hooks/useAppTheme';
@@ -27,10 +28,12 @@ export function TabsScreen(): ReactElement {
     <Drawer.Navigator
       drawerContent={(props) => <DrawerContent {...props} />}
       screenLayout={({ route, children }) => (
-        <View style={styles.tab}>
-          {children}
-          <TabBar activeTab={route.name} />
-        </View>
+        <PreloadedContent>
+          <View style={styles.tab}>
+            {children}
+            <TabBar activeTab={route.name} />
+          </View>
+        </PreloadedContent>
       )}
       screenOptions={{
         headerShown: false,
@@ -44,7 +47,7 @@ export function TabsScreen(): ReactElement {
       }}
     >
       <Drawer.Screen name="Home" component={HomeScreen} />
-      <Drawer.Screen name="History" component={HistoryScreen} />
+      <Drawer.Screen name="History" component={HistoryScreen} options={{ lazy: false }} />
       <Drawer.Screen name="More" component={MoreScreen} />
     </Drawer.Navigator>
   );

@@ -3,19 +3,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/spacing';
 import type { MonthStripChart } from '../../explanation';
-import { useAppTheme } from '../../hooks/useAppTheme';
+import { useColorStyles } from '../../hooks/useColorStyles';
 import { AppText } from '../layouts/AppText';
 
 /** One cell per month. The months that count are filled. */
 export function MonthStrip({ months, textEquivalent }: MonthStripChart): ReactElement {
-  const { colors } = useAppTheme();
+  const { fills } = useColorStyles();
   return (
     <View accessible role="img" aria-label={textEquivalent} style={styles.strip}>
       {months.map(({ initial, isCounted }, index) => (
-        <View
-          key={index}
-          style={[styles.cell, { backgroundColor: isCounted ? colors.primary : colors.background }]}
-        >
+        <View key={index} style={[styles.cell, isCounted ? fills.primary : fills.background]}>
           <AppText
             variant="labelSmall"
             color={isCounted ? 'onPrimary' : 'secondaryText'}

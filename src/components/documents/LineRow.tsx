@@ -66,7 +66,6 @@ export function LineRow({
           </View>
         </TouchableRipple>
         <OutlinedInput
-          dense
           aria-label={t('review.valueLabel', { line: readLabel || itemLabel })}
           accessibilityHint={message}
           value={line.valueText}
@@ -102,6 +101,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.tag,
   },
   labels: { gap: SPACING.xs, padding: SPACING.xs },
-  input: { height: MIN_TOUCH_SIZE, maxWidth: '100%', textAlign: 'right' },
-  inputText: { paddingLeft: SPACING.sm, paddingRight: SPACING.md },
+  input: { height: MIN_TOUCH_SIZE, maxWidth: '100%' },
+  inputText: { paddingLeft: SPACING.sm, paddingRight: SPACING.md, textAlign: 'right' },
 });

@@ -1,35 +1,37 @@
 import type { ReactElement } from 'react';
-import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
-import type { CalcInput } from '../../engine';
-import type { FieldName, FormValues } from '../../forms/formValues';
-import { readInput } from '../../forms/readInput';
-import { useErrorSelector } from '../../hooks/useFormSelector';
+import { useFormErrors } from '../../contexts/FormErrorsContext';
+import type { Calculation } from '../../explanation';
+import type { FieldName } from '../../forms/formValues';
+import { useFormCalculation } from '../../hooks/useFormCalculation';
 import { ActionBar } from '../layouts/ActionBar';
 import { ActionButton } from '../layouts/ActionButton';
 import { AppText } from '../layouts/AppText';
 
 /** "Calcular", which stays disabled until the form is valid and says what it is waiting for. */
-export function CalculateBar({ onSubmit }: { onSubmit: (input: CalcInput) => void }): ReactElement {
+export function CalculateBar({
+  onSubmit,
+}: {
+  onSubmit: (calculation: Calculation) => void;
+}): ReactElement {
   const { t } = useTranslation('forms');
-  const { getValues } = useFormContext<FormValues>();
-  const blockers = useErrorSelector((errors) =>
-    errors.map(({ field, code }) => ({ name: field as FieldName, isBlank: code === 'required' })),
+  const calculateForm = useFormCalculation();
+  const fields = useFormErrors((errors) =>
+    errors.map(({ field }) => t(`labels.${field as FieldName}`)).join(', '),
   );
-  const fields = blockers.map(({ name }) => t(`labels.${name}`)).join(', ');
-  const isOnlyBlank = blockers.every(({ isBlank }) => isBlank);
+  const isOnlyBlank = useFormErrors((errors) => errors.every(({ code }) => code === 'required'));
+  const isBlocked = fields !== '';
 
   function submitForm(): void {
     Keyboard.dismiss();
-    // The button is enabled only while validateInput accepts this input.
-    onSubmit(readInput(getValues()) as CalcInput);
+    onSubmit(calculateForm());
   }
 
   return (
     <ActionBar>
-      {blockers.length > 0 && (
+      {isBlocked && (
         <AppText
           variant="bodySmall"
           color="secondaryText"
@@ -39,7 +41,7 @@ export function CalculateBar({ onSubmit }: { onSubmit: (input: CalcInput) => voi
           {isOnlyBlank ? t('missingFields', { fields }) : t('invalidFields', { fields })}
         </AppText>
       )}
-      <ActionButton label={t('calculate')} isDisabled={blockers.length > 0} onPress={submitForm} />
+      <ActionButton label={t('calculate')} isDisabled={isBlocked} onPress={submitForm} />
     </ActionBar>
   );
 }

@@ -6,7 +6,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/spacing';
 import { INTEGER_RANGES } from '../../engine';
 import type { CountFieldName, FormValues } from '../../forms/formValues';
-import { useFieldError } from '../../hooks/useFormSelector';
+import { useFieldError } from '../../hooks/useFieldError';
 import { AppIconButton } from '../layouts/AppIconButton';
 import { AppText } from '../layouts/AppText';
 import { FieldRow } from './FieldRow';

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Palette } from '../../constants/palette';
 import { SPACING } from '../../constants/spacing';
-import { useAppTheme } from '../../hooks/useAppTheme';
+import { useColorStyles } from '../../hooks/useColorStyles';
 import { AppText } from '../layouts/AppText';
-import { INPUT_MAX_FONT_SCALE } from './OutlinedInput';
+import { INPUT_MAX_FONT_SCALE } from './AppTextInput';
 
 /** Half the line height of the label, and so the top margin of the outline that it sits on. */
 export const LABEL_OFFSET = 9;
@@ -24,9 +24,9 @@ export function FloatingLabel({
   color = 'secondaryText',
   background = 'background',
 }: FloatingLabelProps): ReactElement {
-  const { colors } = useAppTheme();
+  const { fills } = useColorStyles();
   return (
-    <View aria-hidden style={[styles.label, { backgroundColor: colors[background] }]}>
+    <View aria-hidden style={[styles.label, fills[background]]}>
       <AppText variant="bodySmall" color={color} maxFontSizeMultiplier={INPUT_MAX_FONT_SCALE}>
         {text}
       </AppText>

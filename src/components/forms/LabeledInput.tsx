@@ -1,32 +1,25 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Palette } from '../../constants/palette';
 import { MIN_TOUCH_SIZE, SPACING } from '../../constants/spacing';
-import { useAppTheme } from '../../hooks/useAppTheme';
 import { AppText } from '../layouts/AppText';
+import { INPUT_MAX_FONT_SCALE } from './AppTextInput';
 import { FloatingLabel, LABEL_OFFSET, LABELED_INPUT_HEIGHT } from './FloatingLabel';
-import { INPUT_MAX_FONT_SCALE, OutlinedInput, type OutlinedInputProps } from './OutlinedInput';
+import { OutlinedInput, type OutlinedInputProps } from './OutlinedInput';
 
 interface LabeledInputProps extends Omit<OutlinedInputProps, 'style'> {
   label: string;
-  /** The color behind the input. */
-  background?: keyof Palette;
 }
 
-/**
- * An input whose label moves to the outline once it has focus or text. Paper's own label is clipped
- * 6 dp above the outline, which removes the accent of a capital, as in "Último dia".
- */
+/** An input whose label moves to the outline once it has focus or text. */
 export function LabeledInput({
   label,
-  background = 'background',
+  background,
   placeholder,
   onFocus,
   onBlur,
   ...inputProps
 }: LabeledInputProps): ReactElement {
-  const { colors } = useAppTheme();
   const [isFocused, setIsFocused] = useState(false);
   const validColor = isFocused ? 'primary' : 'secondaryText';
   const labelColor = inputProps.error ? 'error' : validColor;
@@ -44,7 +37,8 @@ export function LabeledInput({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, { backgroundColor: colors[background] }]}
+        background={background}
+        style={styles.input}
       />
       {isFocused || inputProps.value ? (
         <FloatingLabel text={label} color={labelColor} background={background} />

@@ -1,13 +1,21 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { TextInput, type TextInputProps } from 'react-native-paper';
+import {
+  StyleSheet,
+  View,
+  type StyleProp,
+  type TextInputProps,
+  type TextStyle,
+  type ViewStyle,
+} from 'react-native';
 
 import type { IconName } from '../../constants/icons';
-import { MIN_TOUCH_SIZE, RADIUS } from '../../constants/spacing';
-
-/** The text and the label of an input have one line each, which must fit a 320 dp screen. */
-export const INPUT_MAX_FONT_SCALE = 1.3;
+import type { Palette } from '../../constants/palette';
+import { RADIUS, SPACING } from '../../constants/spacing';
+import { useAppTheme } from '../../hooks/useAppTheme';
+import { useColorStyles } from '../../hooks/useColorStyles';
+import { AppIconButton } from '../layouts/AppIconButton';
+import { AppTextInput } from './AppTextInput';
 
 export interface InputAction {
   icon: IconName;
@@ -15,43 +23,67 @@ export interface InputAction {
   onPress: () => void;
 }
 
-export interface OutlinedInputProps extends Omit<TextInputProps, 'label' | 'right'> {
+export interface OutlinedInputProps extends Omit<TextInputProps, 'style'> {
+  error?: boolean;
   /** An icon button at the end of the input. */
   action?: InputAction;
+  background?: keyof Palette;
+  /** The size of the outline. */
+  style?: StyleProp<ViewStyle>;
+  contentStyle?: StyleProp<TextStyle>;
 }
 
-/** Paper's outlined input, unlabeled. Keyboards neither correct nor autofill what is typed in it. */
-export function OutlinedInput({ action, ...inputProps }: OutlinedInputProps): ReactElement {
+/**
+ * Material's outlined input, unlabeled. Paper's `TextInput` is several times the components, and
+ * renders again after it measures itself.
+ */
+export function OutlinedInput({
+  error = false,
+  action,
+  background = 'background',
+  style,
+  contentStyle,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: OutlinedInputProps): ReactElement {
   const { t } = useTranslation('forms');
+  const { colors } = useAppTheme();
+  const { fills } = useColorStyles();
+  const [isFocused, setIsFocused] = useState(false);
+  const validColor = isFocused ? colors.primary : colors.outline;
+  const border = { borderColor: error ? colors.error : validColor };
   const returnKeyLabel = t(
     inputProps.returnKeyType === 'next' ? 'returnKey.next' : 'returnKey.done',
   );
   return (
-    <TextInput
-      mode="outlined"
-      autoComplete="off"
-      autoCorrect={false}
-      // The iOS number pad has no return key, and the button that replaces it defaults to English.
-      inputAccessoryViewButtonLabel={returnKeyLabel}
-      maxFontSizeMultiplier={INPUT_MAX_FONT_SCALE}
-      outlineStyle={styles.outline}
-      right={
-        action && (
-          <TextInput.Icon
-            icon={action.icon}
-            accessibilityLabel={action.label}
-            forceTextInputFocus={false}
-            onPress={action.onPress}
-            style={styles.action}
-          />
-        )
-      }
-      {...inputProps}
-    />
+    <View style={[styles.row, style]}>
+      <View
+        style={[styles.outline, fills[background], border, (isFocused || error) && styles.active]}
+      />
+      <AppTextInput
+        // The iOS number pad has no return key, and the button that replaces it defaults to English.
+        inputAccessoryViewButtonLabel={returnKeyLabel}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[styles.input, action && styles.besideAction, contentStyle]}
+        {...inputProps}
+      />
+      {action && <AppIconButton {...action} />}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  outline: { borderRadius: RADIUS.tag },
-  action: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, borderRadius: MIN_TOUCH_SIZE / 2 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  outline: { ...StyleSheet.absoluteFill, borderWidth: 1, borderRadius: RADIUS.tag },
+  active: { borderWidth: 2 },
+  input: { position: 'relative', paddingLeft: SPACING.lg, paddingRight: SPACING.lg },
+  besideAction: { paddingRight: 0 },
 });

@@ -5,7 +5,7 @@ import { Keyboard, View, type KeyboardTypeOptions } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
 import type { FormValues, TextFieldName } from '../../forms/formValues';
-import { useFieldError } from '../../hooks/useFormSelector';
+import { useFieldError } from '../../hooks/useFieldError';
 import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { HelpDialog } from '../modals/HelpDialog';
 import { FieldMessage } from './FieldMessage';

@@ -1,11 +1,11 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { MIN_TOUCH_SIZE } from '../../constants/spacing';
-import { useAppTheme } from '../../hooks/useAppTheme';
 import type { HistoryEntry } from '../../services/storage/historyStorage';
+import { AppIconButton } from '../layouts/AppIconButton';
 import { EntryDetails } from './EntryDetails';
 import { EntryMenu } from './EntryMenu';
 import { SwipeToDelete } from './SwipeToDelete';
@@ -27,13 +27,13 @@ export const EntryCard = memo(function EntryCard({
   onAction,
 }: EntryCardProps): ReactElement {
   const { t } = useTranslation('history');
-  const { colors } = useAppTheme();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const requestAction = (type: EntryAction['type']): void => onAction({ type, entry });
 
   return (
     <SwipeToDelete onDelete={() => requestAction('delete')}>
       {(isSwiping) => (
-        <View style={{ backgroundColor: colors.surface }}>
+        <>
           <TouchableRipple
             role="button"
             disabled={isSwiping}
@@ -52,13 +52,20 @@ export const EntryCard = memo(function EntryCard({
             <EntryDetails entry={entry} />
           </TouchableRipple>
           <View style={styles.menu}>
-            <EntryMenu
-              entryLabel={entry.label}
-              onRename={() => requestAction('rename')}
-              onDelete={() => requestAction('delete')}
+            <AppIconButton
+              icon="dots-vertical"
+              label={t('options', { label: entry.label })}
+              onPress={() => setIsMenuOpen(true)}
             />
+            {isMenuOpen && (
+              <EntryMenu
+                onRename={() => requestAction('rename')}
+                onDelete={() => requestAction('delete')}
+                onDismiss={() => setIsMenuOpen(false)}
+              />
+            )}
           </View>
-        </View>
+        </>
       )}
     </SwipeToDelete>
   );

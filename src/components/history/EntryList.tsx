@@ -1,6 +1,6 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { SPACING } from '../../constants/spacing';
 import { useStores } from '../../contexts/AppContext';
@@ -19,17 +19,30 @@ import { UnreadableEntriesNotice } from './UnreadableEntriesNotice';
 
 /** In screen heights. Every card has a gesture handler, so few are kept mounted. */
 const RENDER_WINDOW_SIZE = 3;
-const FIRST_SCREEN_ROW_COUNT = 7;
 const BATCH_ROW_COUNT = 3;
+const MIN_ROW_HEIGHT = 74;
+/** The app bar, the search field and the tab bar. */
+const BARS_HEIGHT = 220;
+
+interface EntryListProps {
+  entries: HistoryEntry[];
+  /** The list returns to its top when the query that selected `entries` changes. */
+  query: string;
+}
 
 /** `entries` in sections by month, with the dialogs that rename and delete one. */
-export function EntryList({ entries }: { entries: HistoryEntry[] }): ReactElement {
+export function EntryList({ entries, query }: EntryListProps): ReactElement {
   const { t } = useTranslation('history');
   const { history } = useStores();
   const language = useLanguage();
   const openEntry = useOpenEntry();
   const [dialog, setDialog] = useState<EntryAction | null>(null);
   const closeDialog = (): void => setDialog(null);
+
+  const { height } = useWindowDimensions();
+  const list = useRef<FlatList>(null);
+
+  useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
 
   const runAction = useCallback(
     (action: EntryAction) =>
@@ -40,8 +53,10 @@ export function EntryList({ entries }: { entries: HistoryEntry[] }): ReactElemen
   return (
     <>
       <FlatList
+        ref={list}
         data={entries}
-        initialNumToRender={FIRST_SCREEN_ROW_COUNT}
+        keyExtractor={(_entry, index) => String(index)}
+        initialNumToRender={Math.ceil((height - BARS_HEIGHT) / MIN_ROW_HEIGHT)}
         maxToRenderPerBatch={BATCH_ROW_COUNT}
         windowSize={RENDER_WINDOW_SIZE}
         keyboardShouldPersistTaps="handled"

@@ -8,6 +8,7 @@ import { useStores } from '../../contexts/AppContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { ActionButton } from '../layouts/ActionButton';
 import { StateMessage } from '../layouts/StateMessage';
+import { PreloadedContent } from '../navigation/PreloadedContent';
 import { SearchableEntries } from './SearchableEntries';
 import { UnreadableEntriesNotice } from './UnreadableEntriesNotice';
 
@@ -31,7 +32,13 @@ export function HistoryContent(): ReactElement {
       </StateMessage>
     );
   }
-  if (entries.length > 0) return <SearchableEntries entries={entries} />;
+  if (entries.length > 0) {
+    return (
+      <PreloadedContent>
+        <SearchableEntries entries={entries} />
+      </PreloadedContent>
+    );
+  }
   return (
     <>
       <UnreadableEntriesNotice />

@@ -1,46 +1,29 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Searchbar } from 'react-native-paper';
 
 import { SPACING } from '../../constants/spacing';
-import { useAppTheme } from '../../hooks/useAppTheme';
 import type { HistoryEntry } from '../../services/storage/historyStorage';
 import { ActionButton } from '../layouts/ActionButton';
 import { ContentColumn } from '../layouts/ContentColumn';
 import { StateMessage } from '../layouts/StateMessage';
 import { EntryList } from './EntryList';
-import { searchEntries } from './entryQueries';
-
-/** The placeholder has one line, which must fit a 320 dp screen. */
-const SEARCH_MAX_FONT_SCALE = 1.3;
+import { createEntrySearch } from './entryQueries';
+import { SearchField } from './SearchField';
 
 export function SearchableEntries({ entries }: { entries: HistoryEntry[] }): ReactElement {
   const { t } = useTranslation('history');
-  const { colors } = useAppTheme();
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
-  const matches = useMemo(() => searchEntries(entries, deferredQuery), [entries, deferredQuery]);
+  const searchEntries = useMemo(() => createEntrySearch(entries), [entries]);
+  const matches = searchEntries(query);
 
   return (
     <>
       <ContentColumn style={styles.search}>
-        <Searchbar
-          value={query}
-          onChangeText={setQuery}
-          placeholder={t('search')}
-          aria-label={t('search')}
-          searchAccessibilityLabel={t('search')}
-          clearAccessibilityLabel={t('clearSearch')}
-          autoCorrect={false}
-          maxFontSizeMultiplier={SEARCH_MAX_FONT_SCALE}
-          placeholderTextColor={colors.secondaryText}
-          inputStyle={{ color: colors.text }}
-        />
+        <SearchField query={query} onChangeQuery={setQuery} />
       </ContentColumn>
       {matches.length > 0 ? (
-        // A new list per query starts at the top and mounts only its first screen.
-        <EntryList key={deferredQuery} entries={matches} />
+        <EntryList entries={matches} query={query} />
       ) : (
         <StateMessage
           icon="magnify-close"

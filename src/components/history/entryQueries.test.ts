@@ -1,5 +1,5 @@
 import type { HistoryEntry } from '../../services/storage/historyStorage';
-import { isFirstOfMonth, searchEntries } from './entryQueries';
+import { createEntrySearch, isFirstOfMonth } from './entryQueries';
 
 function createEntry(label: string, date = new Date(2026, 5, 16)): HistoryEntry {
   const createdAt = date.toISOString();
@@ -14,7 +14,7 @@ function createEntry(label: string, date = new Date(2026, 5, 16)): HistoryEntry 
   };
 }
 
-describe('searchEntries', () => {
+describe('createEntrySearch', () => {
   const entries = ['Saída da loja', 'FÉRIAS da Conceição', '13º (2026)'].map((label) =>
     createEntry(label),
   );
@@ -27,7 +27,7 @@ describe('searchEntries', () => {
     ['padaria', []],
     ['  ', ['Saída da loja', 'FÉRIAS da Conceição', '13º (2026)']],
   ])('"%s" finds %j', (query, expectedLabels) => {
-    expect(searchEntries(entries, query).map(({ label }) => label)).toEqual(expectedLabels);
+    expect(createEntrySearch(entries)(query).map(({ label }) => label)).toEqual(expectedLabels);
   });
 });
 

@@ -3,15 +3,18 @@ import { isSameMonth } from 'date-fns/isSameMonth';
 import { normalizeText } from '../../documents';
 import type { HistoryEntry } from '../../services/storage/historyStorage';
 
-/** The entries whose label has every word of `query`, ignoring case, accents and punctuation. */
-export function searchEntries(entries: HistoryEntry[], query: string): HistoryEntry[] {
-  const normalizedQuery = normalizeText(query);
-  if (normalizedQuery === '') return entries;
-  const words = normalizedQuery.split(' ');
-  return entries.filter(({ label }) => {
-    const normalizedLabel = normalizeText(label);
-    return words.every((word) => normalizedLabel.includes(word));
-  });
+/**
+ * Returns the function that lists the entries whose label has every word of a query, ignoring case,
+ * accents and punctuation.
+ */
+export function createEntrySearch(entries: HistoryEntry[]): (query: string) => HistoryEntry[] {
+  const searchIndex = entries.map((entry) => ({ entry, label: normalizeText(entry.label) }));
+  return (query) => {
+    const words = normalizeText(query).split(' ');
+    return searchIndex
+      .filter(({ label }) => words.every((word) => label.includes(word)))
+      .map(({ entry }) => entry);
+  };
 }
 
 /** True when `entry` is the first of its month on the device's calendar. */

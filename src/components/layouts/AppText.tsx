@@ -1,24 +1,34 @@
-import { Children, type ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native-paper';
+import { Children, memo, type ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import type { Palette } from '../../constants/palette';
+import { TYPE_SCALE } from '../../constants/typography';
 import { bindSymbols } from '../../explanation';
-import { useAppTheme } from '../../hooks/useAppTheme';
+import { useColorStyles } from '../../hooks/useColorStyles';
 
-type AppTextProps = TextProps<never> & { color?: keyof Palette };
+interface AppTextProps extends TextProps {
+  variant?: keyof typeof TYPE_SCALE;
+  color?: keyof Palette;
+}
 
-/** Paper's `Text` with a palette color by name. It never breaks a line after "R$". */
-export function AppText({
+/** Text in a Material type style and a palette color. It never breaks a line after "R$". */
+export const AppText = memo(function AppText({
   color = 'text',
   variant = 'bodyMedium',
   style,
   children,
   ...textProps
 }: AppTextProps): ReactElement {
-  const { colors } = useAppTheme();
+  const { textColors } = useColorStyles();
   return (
-    <Text variant={variant} style={[{ color: colors[color] }, style]} {...textProps}>
-      {Children.map(children, (child) => (typeof child === 'string' ? bindSymbols(child) : child))}
+    <Text style={[variantStyles[variant], textColors[color], style]} {...textProps}>
+      {typeof children === 'string'
+        ? bindSymbols(children)
+        : Children.map(children, (child) =>
+            typeof child === 'string' ? bindSymbols(child) : child,
+          )}
     </Text>
   );
-}
+});
+
+const variantStyles = StyleSheet.create(TYPE_SCALE);

@@ -1,6 +1,12 @@
 import { useDeferredValue, type ReactNode } from 'react';
 
-/** Content below the fold. It mounts in the background, after the rest of the screen is painted. */
-export function DeferredContent({ children }: { children: ReactNode }): ReactNode {
-  return useDeferredValue(true, false) ? children : null;
+interface DeferredContentProps {
+  /** Mounts `children` at once, because they are on screen after all. */
+  isUrgent?: boolean;
+  children: ReactNode;
+}
+
+/** Content that is off screen. It mounts in the background, where input interrupts it. */
+export function DeferredContent({ isUrgent = false, children }: DeferredContentProps): ReactNode {
+  return useDeferredValue(true, false) || isUrgent ? children : null;
 }

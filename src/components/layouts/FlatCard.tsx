@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { RADIUS, SPACING } from '../../constants/spacing';
-import { useAppTheme } from '../../hooks/useAppTheme';
+import { useColorStyles } from '../../hooks/useColorStyles';
 
 interface FlatCardProps extends ViewProps {
   /** Omit it for rows that bring their own padding. */
@@ -10,9 +10,10 @@ interface FlatCardProps extends ViewProps {
 }
 
 export function FlatCard({ isPadded = false, style, ...viewProps }: FlatCardProps): ReactElement {
-  const { colors } = useAppTheme();
-  const fill = { backgroundColor: colors.surface };
-  return <View style={[styles.card, fill, isPadded && styles.padded, style]} {...viewProps} />;
+  const { fills } = useColorStyles();
+  return (
+    <View style={[styles.card, fills.surface, isPadded && styles.padded, style]} {...viewProps} />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '../../constants/spacing';
-import { useAppTheme } from '../../hooks/useAppTheme';
+import { useColorStyles } from '../../hooks/useColorStyles';
 import { ContentColumn } from './ContentColumn';
 
 /** How far the content below a `HeroHeader` reaches into it. */
@@ -10,9 +10,9 @@ export const HERO_OVERLAP = 32;
 
 /** The rounded blue header that continues the app bar. Its text uses the `onHeader` color. */
 export function HeroHeader({ children }: { children: ReactNode }): ReactElement {
-  const { colors } = useAppTheme();
+  const { fills } = useColorStyles();
   return (
-    <View style={[styles.header, { backgroundColor: colors.header }]}>
+    <View style={[styles.header, fills.header]}>
       <ContentColumn style={styles.content}>{children}</ContentColumn>
     </View>
   );

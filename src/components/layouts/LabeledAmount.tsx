@@ -7,6 +7,7 @@ const MIN_LABEL_WIDTH = 110;
 
 interface LabeledAmountProps {
   label: ReactNode;
+  /** An `AppText`. */
   amount: ReactNode;
 }
 
@@ -16,7 +17,7 @@ export function LabeledAmount({ label, amount }: LabeledAmountProps): ReactEleme
   return (
     <View style={styles.row}>
       <View style={[styles.label, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>{label}</View>
-      <View style={styles.amount}>{amount}</View>
+      {amount}
     </View>
   );
 }
@@ -31,5 +32,4 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
   },
   label: { flexGrow: 1, flexShrink: 1 },
-  amount: { maxWidth: '100%' },
 });

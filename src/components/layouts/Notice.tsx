@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { IconName } from '../../constants/icons';
 import { RADIUS, SPACING } from '../../constants/spacing';
 import { TONE_STYLES, type Tone } from '../../constants/tones';
-import { useAppTheme } from '../../hooks/useAppTheme';
+import { useColorStyles } from '../../hooks/useColorStyles';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 
@@ -19,10 +19,10 @@ interface NoticeProps {
 
 /** A tinted message within the content of a screen. */
 export function Notice({ tone, text, title, icon, children }: NoticeProps): ReactElement {
-  const { colors } = useAppTheme();
+  const { fills } = useColorStyles();
   const { foreground, background, icon: toneIcon } = TONE_STYLES[tone];
   return (
-    <View style={[styles.notice, { backgroundColor: colors[background] }]} aria-live="polite">
+    <View style={[styles.notice, fills[background]]} aria-live="polite">
       <AppIcon name={icon ?? toneIcon} color={foreground} size={20} />
       <View style={styles.body}>
         {title !== undefined && (

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useAppTheme } from '../../hooks/useAppTheme';
+import { useColorStyles } from '../../hooks/useColorStyles';
 import { AppSnackbar } from '../modals/AppSnackbar';
 
 interface ScreenLayoutProps {
@@ -14,9 +14,9 @@ interface ScreenLayoutProps {
 }
 
 export function ScreenLayout({ appBar, children, footer }: ScreenLayoutProps): ReactElement {
-  const { colors } = useAppTheme();
+  const { fills } = useColorStyles();
   return (
-    <View style={[styles.fill, { backgroundColor: colors.background }]}>
+    <View style={[styles.fill, fills.background]}>
       {appBar}
       <View style={styles.fill}>
         {children}

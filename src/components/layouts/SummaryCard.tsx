@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/spacing';
 import { TYPE_SCALE } from '../../constants/typography';
 import { bindSymbols } from '../../explanation';
-import { useAppTheme } from '../../hooks/useAppTheme';
+import { useColorStyles } from '../../hooks/useColorStyles';
 import { AppText } from './AppText';
 
 const PADDING = SPACING.lg + SPACING.xs;
@@ -28,7 +28,7 @@ interface SummaryCardProps {
 
 /** The blue card with the one figure that a screen is about. */
 export function SummaryCard({ overline, headline, children }: SummaryCardProps): ReactElement {
-  const { colors } = useAppTheme();
+  const { fills } = useColorStyles();
   const { width } = useWindowDimensions();
   const fitsOneLine = getFittingFontSize(headline, width) >= TYPE_SCALE.displaySmall.fontSize;
   const variant = fitsOneLine ? 'displaySmall' : 'headlineMedium';
@@ -38,7 +38,7 @@ export function SummaryCard({ overline, headline, children }: SummaryCardProps):
     .map((word) => getFittingFontSize(word, width) / TYPE_SCALE[variant].fontSize);
   const maxFontScale = Math.max(1, Math.min(HEADLINE_MAX_FONT_SCALE, ...wordScales));
   return (
-    <View style={[styles.card, { backgroundColor: colors.header }]}>
+    <View style={[styles.card, fills.header]}>
       <View accessible role="heading">
         <AppText variant="labelSmall" color="onHeader" style={styles.overline}>
           {overline}

@@ -4,7 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { IconName } from '../../constants/icons';
 import { RADIUS, SPACING } from '../../constants/spacing';
 import { TONE_STYLES, type Tone } from '../../constants/tones';
-import { useAppTheme } from '../../hooks/useAppTheme';
+import { useColorStyles } from '../../hooks/useColorStyles';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 
@@ -18,10 +18,10 @@ interface TagProps {
 
 /** A small tinted label whose text wraps. Put it in a `Pressable` to make it a control. */
 export function Tag({ label, icon, trailingIcon, tone = 'info', style }: TagProps): ReactElement {
-  const { colors } = useAppTheme();
+  const { fills } = useColorStyles();
   const { foreground, background } = TONE_STYLES[tone];
   return (
-    <View style={[styles.tag, { backgroundColor: colors[background] }, style]}>
+    <View style={[styles.tag, fills[background], style]}>
       {icon && <AppIcon name={icon} color={foreground} size={15} />}
       <AppText variant="labelSmall" color={foreground} style={styles.label}>
         {label}

@@ -1,5 +1,5 @@
 import { useDrawerStatus, type DrawerContentComponentProps } from '@react-navigation/drawer';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
@@ -26,10 +26,13 @@ export function DrawerContent({ state, navigation }: DrawerContentComponentProps
   const isVisible = useIsDrawerPermanent() || isOpen;
   const activeTab = state.routeNames[state.index];
 
-  function openRoute(name: string, params?: object): void {
-    navigation.closeDrawer();
-    navigation.navigate(name, params);
-  }
+  const openRoute = useCallback(
+    (name: string, params?: object) => {
+      navigation.closeDrawer();
+      navigation.navigate(name, params);
+    },
+    [navigation],
+  );
 
   return (
     <View
@@ -52,14 +55,17 @@ export function DrawerContent({ state, navigation }: DrawerContentComponentProps
           icon="home"
           label={t('tabs.Home')}
           isActive={activeTab === 'Home'}
-          onPress={() => openRoute('Home')}
+          route="Home"
+          onOpen={openRoute}
         />
         {CALCULATOR_TYPES.map((type) => (
           <DrawerRow
             key={type}
             icon={CALCULATOR_ICONS[type]}
             label={t(`calculators.${type}.title`)}
-            onPress={() => openRoute('Calculator', { type })}
+            route="Calculator"
+            type={type}
+            onOpen={openRoute}
           />
         ))}
         <Divider bold style={[styles.divider, { backgroundColor: colors.headerDivider }]} />
@@ -67,9 +73,10 @@ export function DrawerContent({ state, navigation }: DrawerContentComponentProps
           icon="history"
           label={t('tabs.History')}
           isActive={activeTab === 'History'}
-          onPress={() => openRoute('History')}
+          route="History"
+          onOpen={openRoute}
         />
-        <DrawerRow icon="scale-balance" label={t('sources')} onPress={() => openRoute('Sources')} />
+        <DrawerRow icon="scale-balance" label={t('sources')} route="Sources" onOpen={openRoute} />
       </ScrollView>
       <ProDrawerButton onPress={() => openRoute('Pro')} />
     </View>

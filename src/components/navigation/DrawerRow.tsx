@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import type { IconName } from '../../constants/icons';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/spacing';
+import type { CalculatorType } from '../../engine';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { AppIcon } from '../layouts/AppIcon';
 import { AppText } from '../layouts/AppText';
@@ -15,10 +16,20 @@ interface DrawerRowProps {
   icon: IconName;
   label: string;
   isActive?: boolean;
-  onPress: () => void;
+  route: string;
+  /** The parameter of the `Calculator` route. */
+  type?: CalculatorType;
+  onOpen: (route: string, params?: object) => void;
 }
 
-export function DrawerRow({ icon, label, isActive, onPress }: DrawerRowProps): ReactElement {
+export const DrawerRow = memo(function DrawerRow({
+  icon,
+  label,
+  isActive,
+  route,
+  type,
+  onOpen,
+}: DrawerRowProps): ReactElement {
   const { colors } = useAppTheme();
   const color = isActive ? 'onPrimaryContainer' : 'onHeader';
   return (
@@ -27,7 +38,7 @@ export function DrawerRow({ icon, label, isActive, onPress }: DrawerRowProps): R
       role="menuitem"
       aria-selected={isActive}
       rippleColor={colors.headerDivider}
-      onPress={onPress}
+      onPress={() => onOpen(route, type && { type })}
       style={[styles.pill, isActive && { backgroundColor: colors.primaryContainer }]}
     >
       <View style={styles.row}>
@@ -43,7 +54,7 @@ export function DrawerRow({ icon, label, isActive, onPress }: DrawerRowProps): R
       </View>
     </TouchableRipple>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pill: { borderRadius: RADIUS.pill },

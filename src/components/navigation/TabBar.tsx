@@ -1,5 +1,5 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { BottomNavigation } from 'react-native-paper';
@@ -14,7 +14,11 @@ const TABS: { key: keyof TabParams; focusedIcon: IconName; unfocusedIcon: IconNa
   { key: 'More', focusedIcon: 'dots-horizontal', unfocusedIcon: 'dots-horizontal' },
 ];
 
-export function TabBar({ activeTab }: { activeTab: keyof TabParams }): ReactElement {
+export const TabBar = memo(function TabBar({
+  activeTab,
+}: {
+  activeTab: keyof TabParams;
+}): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const navigation = useNavigation<NavigationProp<TabParams>>();
@@ -29,7 +33,7 @@ export function TabBar({ activeTab }: { activeTab: keyof TabParams }): ReactElem
       style={[styles.bar, { borderTopColor: colors.divider }]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { borderTopWidth: 1 },

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '../../constants/spacing';
-import { useAppTheme } from '../../hooks/useAppTheme';
+import { useColorStyles } from '../../hooks/useColorStyles';
 import { AppText } from '../layouts/AppText';
 
 const EQUALS_SIGN = ' = ';
@@ -19,9 +19,9 @@ function FormulaLine({ line }: { line: string }): ReactElement {
 
 /** The arithmetic of an item, one step per line, with each result in bold. */
 export function FormulaBox({ formulaText }: { formulaText: string }): ReactElement {
-  const { colors } = useAppTheme();
+  const { fills } = useColorStyles();
   return (
-    <View style={[styles.box, { backgroundColor: colors.background }]}>
+    <View style={[styles.box, fills.background]}>
       {formulaText.split('\n').map((line, index) => (
         <FormulaLine key={index} line={line} />
       ))}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/spacing';
 import type { NextStep } from '../../explanation';
-import { useAppTheme } from '../../hooks/useAppTheme';
+import { useColorStyles } from '../../hooks/useColorStyles';
 import { AppText } from '../layouts/AppText';
 import { FlatCard } from '../layouts/FlatCard';
 import { SectionTitle } from '../layouts/SectionTitle';
@@ -23,7 +23,7 @@ export function NextStepsTimeline({
   unemploymentAction,
 }: NextStepsTimelineProps): ReactElement {
   const { t } = useTranslation('result');
-  const { colors } = useAppTheme();
+  const { fills } = useColorStyles();
   return (
     <>
       <SectionTitle>{t('nextSteps')}</SectionTitle>
@@ -31,10 +31,8 @@ export function NextStepsTimeline({
         {steps.map(({ id, title, description, legalLinks }, index) => (
           <View key={id} style={styles.step}>
             <View style={styles.rail}>
-              <View style={[styles.dot, { backgroundColor: colors.primary }]} />
-              {index < steps.length - 1 && (
-                <View style={[styles.line, { backgroundColor: colors.divider }]} />
-              )}
+              <View style={[styles.dot, fills.primary]} />
+              {index < steps.length - 1 && <View style={[styles.line, fills.divider]} />}
             </View>
             <View style={styles.body}>
               <AppText variant="titleMedium">{title}</AppText>

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
@@ -40,12 +40,16 @@ function ItemExplanation({ item }: { item: ResultItem }): ReactElement {
 }
 
 /** One amount of a result. It expands to its arithmetic and its law. */
-export function ResultItemRow({ item }: { item: ResultItem }): ReactElement {
+export const ResultItemRow = memo(function ResultItemRow({
+  item,
+}: {
+  item: ResultItem;
+}): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   const isNeutral = item.amountText !== undefined || item.amount === ZERO_AMOUNT;
   const amountColor = isNeutral ? 'text' : AMOUNT_COLORS[item.kind];
   return (
-    <View>
+    <>
       <TouchableRipple
         role="button"
         aria-expanded={isExpanded}
@@ -73,9 +77,9 @@ export function ResultItemRow({ item }: { item: ResultItem }): ReactElement {
         </View>
       </TouchableRipple>
       {isExpanded && <ItemExplanation item={item} />}
-    </View>
+    </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   summary: {
