@@ -22,7 +22,7 @@ export interface ItemOf<Id extends ItemId> {
 }
 
 /** A union that `id` discriminates. */
-export type BreakdownItem = { [Id in ItemId]: ItemOf<Id> }[ItemId];
+export type BreakdownItem<Ids extends ItemId = ItemId> = { [Id in Ids]: ItemOf<Id> }[Ids];
 
 export type Warning =
   | { code: 'tablesOutdated'; validUntil: IsoDate }

@@ -1,10 +1,16 @@
 // Items that a termination shares with another calculator.
-import type { ItemOf } from './breakdown';
+import { createItem, createItemSum, sumItems, type DraftOf, type OptionalItem } from './draftItems';
 import type { DecimalString } from './input';
-import { createItem } from './items';
 import type { LegalReferenceId } from './legalReferences';
-import { exceedsMoney, parseMoney, parseOptionalMoney, prorateMoney, type Money } from './money';
-import type { Remuneration, Sum, Twelfths } from './operands';
+import {
+  exceedsMoney,
+  parseConstant,
+  parseMoney,
+  parseOptionalMoney,
+  prorateMoney,
+  type Money,
+} from './money';
+import type { Remuneration, Twelfths } from './operands';
 import { calculatePayForDays, calculatePayForTwelfths } from './remuneration';
 import type { TaxTables } from './tables/taxTables';
 
@@ -19,24 +25,23 @@ const ENTERED_DEDUCTION_LAWS = {
 export function createEnteredDeduction<Id extends keyof typeof ENTERED_DEDUCTION_LAWS>(
   id: Id,
   amount: DecimalString | undefined,
-): ItemOf<Id> {
+): DraftOf<Id> {
   return createItem(id, 'deduction', parseOptionalMoney(amount), {}, ENTERED_DEDUCTION_LAWS[id]);
 }
 
 /** Lei 8.213 art. 65: a quota per child, for monthly pay within the table's limit. */
 export function calculateFamilyAllowance(
-  monthlyPay: DecimalString,
+  monthlyPay: Money,
   childCount: number,
   paidDays: number,
   tables: TaxTables,
-): ItemOf<'familyAllowance'> | undefined {
+): DraftOf<'familyAllowance'> | undefined {
   const { quota, payLimit } = tables.familyAllowance;
-  if (childCount === 0 || exceedsMoney(parseMoney(monthlyPay), parseMoney(payLimit)))
-    return undefined;
+  if (childCount === 0 || exceedsMoney(monthlyPay, parseConstant(payLimit))) return undefined;
   return createItem(
     'familyAllowance',
     'earning',
-    calculatePayForDays(quota, childCount * paidDays),
+    calculatePayForDays(parseConstant(quota), childCount * paidDays),
     { quota, payLimit, childCount, paidDays, tableVersion: tables.version },
     ['law8213:65'],
   );
@@ -47,8 +52,8 @@ export function calculateThirteenthSalary(
   remuneration: Remuneration,
   twelfths: Twelfths,
   legalRefs: LegalReferenceId[],
-): ItemOf<'thirteenthSalary'> {
-  const amount = calculatePayForTwelfths(remuneration.total, twelfths.count);
+): DraftOf<'thirteenthSalary'> {
+  const amount = calculatePayForTwelfths(parseMoney(remuneration.total), twelfths.count);
   return createItem('thirteenthSalary', 'earning', amount, { remuneration, twelfths }, legalRefs);
 }
 
@@ -57,7 +62,8 @@ export function calculateOneThird(vacationPay: Money): Money {
   return prorateMoney(vacationPay, 1, 3);
 }
 
-export function calculateVacationThird(base: Sum): ItemOf<'vacationThird'> {
-  const amount = calculateOneThird(parseMoney(base.total));
+export function calculateVacationThird(vacationItems: OptionalItem[]): DraftOf<'vacationThird'> {
+  const amount = calculateOneThird(sumItems(vacationItems));
+  const base = createItemSum(vacationItems);
   return createItem('vacationThird', 'earning', amount, { base }, ['constitution:7:XVII']);
 }

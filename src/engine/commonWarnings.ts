@@ -1,6 +1,6 @@
 import type { Warning } from './breakdown';
 import type { DecimalString, IsoDate } from './input';
-import { exceedsMoney, parseMoney } from './money';
+import { exceedsMoney, parseConstant, parseMoney } from './money';
 import { LATEST_TABLES } from './tables/tableLookup';
 import type { TaxTables } from './tables/taxTables';
 
@@ -13,7 +13,7 @@ export function listCommonWarnings(
   const { validUntil } = LATEST_TABLES;
   const warnings: Warning[] = [];
   if (lastTableDate > validUntil) warnings.push({ code: 'tablesOutdated', validUntil });
-  if (exceedsMoney(parseMoney(minimumWage), parseMoney(salary))) {
+  if (exceedsMoney(parseConstant(minimumWage), parseMoney(salary))) {
     warnings.push({ code: 'belowMinimumWage', minimumWage });
   }
   return warnings;

@@ -1,13 +1,15 @@
 import bigInt, { type BigInteger } from 'big-integer';
 
+import { parseDigits } from './digits';
 import type { DecimalString } from './input';
 
 /** Two places for centavos and six for a rate, so that an amount times a table rate is exact. */
 const DECIMAL_PLACES = 8;
 const CENTAVO_PLACES = 2;
-const UNITS_PER_REAL = bigInt(10 ** DECIMAL_PLACES);
-const UNITS_PER_CENTAVO = bigInt(10 ** (DECIMAL_PLACES - CENTAVO_PLACES));
-const DECIMAL_PATTERN = /^-?\d+(\.\d+)?$/;
+const UNITS_PER_REAL = 10 ** DECIMAL_PLACES;
+const ONE_REAL = bigInt(UNITS_PER_REAL);
+const ONE_CENTAVO = ONE_REAL.divide(10 ** CENTAVO_PLACES);
+const HALF_CENTAVO = ONE_CENTAVO.divide(2);
 
 /** The units that the last digit is worth, by the number of decimal places written. */
 const UNITS_BY_PLACE_COUNT = Array.from(
@@ -15,63 +17,99 @@ const UNITS_BY_PLACE_COUNT = Array.from(
   (_, placeCount) => 10 ** (DECIMAL_PLACES - placeCount),
 );
 
-/** The key is not exported, so only this module can create or read a `Money`. */
+/** The keys are not exported, so only this module can create or read a `Money`. */
 const UNITS = Symbol('units');
+const TEXT = Symbol('text');
 
 /** An exact amount in reais. */
 export interface Money {
   readonly [UNITS]: BigInteger;
+  /** Caches `toDecimalString`: an amount is often an operand of several items. */
+  [TEXT]: DecimalString | undefined;
 }
 
-export const ZERO_MONEY: Money = { [UNITS]: bigInt.zero };
-
-/** Most optional items are zero, so the conversions, addition and division skip that value. */
+/** Most optional items are zero, so the conversions and the arithmetic skip that value. */
 export const ZERO_AMOUNT: DecimalString = '0.00';
+export const ZERO_MONEY: Money = { [UNITS]: bigInt.zero, [TEXT]: ZERO_AMOUNT };
+
+/** Every zero is `ZERO_MONEY` itself. */
+function createMoney(units: BigInteger, canonicalText?: DecimalString): Money {
+  return units.isZero() ? ZERO_MONEY : { [UNITS]: units, [TEXT]: canonicalText };
+}
 
 function parseUnits(text: DecimalString): BigInteger {
-  const digits = text.replace('.', '');
-  const placeCount = digits === text ? 0 : digits.length - text.indexOf('.');
-  const lastDigitUnits = UNITS_BY_PLACE_COUNT[placeCount];
-  if (!lastDigitUnits || !DECIMAL_PATTERN.test(text)) {
+  const isNegative = text.startsWith('-');
+  const pointIndex = text.indexOf('.');
+  const hasFraction = pointIndex >= 0;
+  const reais = parseDigits(text, isNegative ? 1 : 0, hasFraction ? pointIndex : text.length);
+  const fraction = hasFraction ? parseDigits(text, pointIndex + 1, text.length) : 0;
+  const lastDigitUnits = UNITS_BY_PLACE_COUNT[hasFraction ? text.length - pointIndex - 1 : 0];
+  if (!lastDigitUnits || Number.isNaN(reais + fraction)) {
     throw new RangeError('`text` must be a decimal string such as "3000.00", with up to 8 places.');
   }
   // big-integer converts a safe integer much faster than a string.
-  const units = Number(digits) * lastDigitUnits;
-  return Number.isSafeInteger(units) ? bigInt(units) : bigInt(digits).multiply(lastDigitUnits);
+  const units = reais * UNITS_PER_REAL + fraction * lastDigitUnits;
+  return Number.isSafeInteger(units)
+    ? bigInt(isNegative ? -units : units)
+    : bigInt(text.replace('.', '')).multiply(lastDigitUnits);
 }
 
-/** Rounds `units ÷ divisor` to centavos; a half centavo rounds away from zero. */
-function divideToCentavos(units: BigInteger, divisor: number): Money {
-  if (units.isZero()) return ZERO_MONEY;
-  const step = UNITS_PER_CENTAVO.multiply(divisor);
-  const halfStep = step.divide(units.isNegative() ? -2 : 2);
-  return { [UNITS]: units.add(halfStep).divide(step).multiply(UNITS_PER_CENTAVO) };
+function formatUnits(units: BigInteger): DecimalString {
+  if (units.lesser(bigInt.zero)) return `-${formatUnits(units.negate())}`;
+  const digits = units.toString().padStart(DECIMAL_PLACES + 1, '0');
+  const pointIndex = digits.length - DECIMAL_PLACES;
+  let endIndex = digits.length;
+  while (endIndex > pointIndex + CENTAVO_PLACES && digits[endIndex - 1] === '0') endIndex -= 1;
+  return `${digits.slice(0, pointIndex)}.${digits.slice(pointIndex, endIndex)}`;
+}
+
+/** `formatUnits` writes such a decimal string unchanged: two places, and no sign or leading zero. */
+function isCanonicalAmount(text: DecimalString): boolean {
+  const firstDigit = parseDigits(text, 0, 1);
+  return firstDigit > 0 && text[text.length - CENTAVO_PLACES - 1] === '.';
+}
+
+/** A half centavo rounds away from zero. */
+function roundToCentavos(units: BigInteger): Money {
+  const shifted = units.lesser(bigInt.zero)
+    ? units.subtract(HALF_CENTAVO)
+    : units.add(HALF_CENTAVO);
+  return createMoney(shifted.divide(ONE_CENTAVO).multiply(ONE_CENTAVO));
 }
 
 /** Throws a `RangeError` unless `text` is a decimal string. */
 export function parseMoney(text: DecimalString): Money {
-  return text === ZERO_AMOUNT ? ZERO_MONEY : { [UNITS]: parseUnits(text) };
+  if (text === ZERO_AMOUNT) return ZERO_MONEY;
+  return createMoney(parseUnits(text), isCanonicalAmount(text) ? text : undefined);
+}
+
+/** An absent optional amount is zero. */
+export function parseOptionalMoney(text: DecimalString | undefined): Money {
+  return text === undefined ? ZERO_MONEY : parseMoney(text);
+}
+
+const parsedConstants = new Map<DecimalString, Money>();
+
+/** `parseMoney` for a figure of a table or a law. The result is cached, so pass it no user input. */
+export function parseConstant(text: DecimalString): Money {
+  let constant = parsedConstants.get(text);
+  if (!constant) {
+    constant = parseMoney(text);
+    parsedConstants.set(text, constant);
+  }
+  return constant;
 }
 
 /** Writes two decimal places, and more only for a fraction of a centavo (`"121.575"`). */
 export function toDecimalString(amount: Money): DecimalString {
-  const units = amount[UNITS];
-  if (units.isZero()) return ZERO_AMOUNT;
-  const digits = units
-    .abs()
-    .toString()
-    .padStart(DECIMAL_PLACES + 1, '0');
-  const pointIndex = digits.length - DECIMAL_PLACES;
-  let endIndex = digits.length;
-  while (endIndex > pointIndex + CENTAVO_PLACES && digits[endIndex - 1] === '0') endIndex -= 1;
-  const sign = units.isNegative() ? '-' : '';
-  return `${sign}${digits.slice(0, pointIndex)}.${digits.slice(pointIndex, endIndex)}`;
+  amount[TEXT] ??= formatUnits(amount[UNITS]);
+  return amount[TEXT];
 }
 
 export function addMoney(left: Money, right: Money): Money {
-  if (left === ZERO_MONEY) return right;
-  if (right === ZERO_MONEY) return left;
-  return { [UNITS]: left[UNITS].add(right[UNITS]) };
+  if (isZeroMoney(left)) return right;
+  if (isZeroMoney(right)) return left;
+  return createMoney(left[UNITS].add(right[UNITS]));
 }
 
 export function sumMoney(amounts: readonly Money[]): Money {
@@ -79,11 +117,11 @@ export function sumMoney(amounts: readonly Money[]): Money {
 }
 
 export function subtractMoney(left: Money, right: Money): Money {
-  return { [UNITS]: left[UNITS].subtract(right[UNITS]) };
+  return isZeroMoney(right) ? left : createMoney(left[UNITS].subtract(right[UNITS]));
 }
 
 export function subtractDownToZero(left: Money, right: Money): Money {
-  return getLargerMoney(subtractMoney(left, right), ZERO_MONEY);
+  return exceedsMoney(left, right) ? subtractMoney(left, right) : ZERO_MONEY;
 }
 
 /** Returns -1, 0 or 1 when `left` is less than, equal to or greater than `right`. */
@@ -96,7 +134,7 @@ export function exceedsMoney(amount: Money, limit: Money): boolean {
 }
 
 export function isZeroMoney(amount: Money): boolean {
-  return amount[UNITS].isZero();
+  return amount === ZERO_MONEY;
 }
 
 export function getLargerMoney(left: Money, right: Money): Money {
@@ -109,11 +147,13 @@ export function getSmallerMoney(left: Money, right: Money): Money {
 
 /** Returns `amount × numerator ÷ denominator`, rounded once. Both factors are integers. */
 export function prorateMoney(amount: Money, numerator: number, denominator: number): Money {
-  return divideToCentavos(amount[UNITS].multiply(numerator), denominator);
+  if (isZeroMoney(amount) || numerator === 0) return ZERO_MONEY;
+  // The division drops less than one unit, which cannot move a quotient across a half centavo.
+  return roundToCentavos(amount[UNITS].multiply(numerator).divide(denominator));
 }
 
 export function multiplyMoney(amount: Money, integerFactor: number): Money {
-  return { [UNITS]: amount[UNITS].multiply(integerFactor) };
+  return createMoney(amount[UNITS].multiply(integerFactor));
 }
 
 /** Returns `percent`% of `amount`, rounded. `percent` is an integer. */
@@ -121,16 +161,14 @@ export function applyPercent(amount: Money, percent: number): Money {
   return prorateMoney(amount, percent, 100);
 }
 
-/** Does not round. The product is exact for whole centavos and a `rate` of up to six places. */
+/**
+ * Does not round. The product is exact for whole centavos and a `rate` of up to six places. `rate`
+ * is a figure of a table or a law.
+ */
 export function applyRate(amount: Money, rate: DecimalString): Money {
-  return { [UNITS]: amount[UNITS].multiply(parseUnits(rate)).divide(UNITS_PER_REAL) };
+  return createMoney(amount[UNITS].multiply(parseConstant(rate)[UNITS]).divide(ONE_REAL));
 }
 
 export function roundMoney(amount: Money): Money {
-  return divideToCentavos(amount[UNITS], 1);
-}
-
-/** An absent optional amount is zero. */
-export function parseOptionalMoney(text: DecimalString | undefined): Money {
-  return text === undefined ? ZERO_MONEY : parseMoney(text);
+  return isZeroMoney(amount) ? amount : roundToCentavos(amount[UNITS]);
 }

@@ -31,14 +31,14 @@ export function calculateRemuneration(input: PayInput, extraPay?: DecimalString)
   };
 }
 
-export function calculatePayForDays(monthlyPay: DecimalString, dayCount: number): Money {
-  return prorateMoney(parseMoney(monthlyPay), dayCount, DAYS_PER_MONTH);
+export function calculatePayForDays(monthlyPay: Money, dayCount: number): Money {
+  return prorateMoney(monthlyPay, dayCount, DAYS_PER_MONTH);
 }
 
-export function calculateHalfPayForDays(monthlyPay: DecimalString, dayCount: number): Money {
-  return prorateMoney(parseMoney(monthlyPay), dayCount, DAYS_PER_MONTH * 2);
+export function calculateHalfPayForDays(monthlyPay: Money, dayCount: number): Money {
+  return prorateMoney(monthlyPay, dayCount, DAYS_PER_MONTH * 2);
 }
 
-export function calculatePayForTwelfths(monthlyPay: DecimalString, twelfthCount: number): Money {
-  return prorateMoney(parseMoney(monthlyPay), twelfthCount, monthsInYear);
+export function calculatePayForTwelfths(monthlyPay: Money, twelfthCount: number): Money {
+  return prorateMoney(monthlyPay, twelfthCount, monthsInYear);
 }

@@ -1,8 +1,8 @@
 import type { SimpleBreakdown } from '../breakdown';
 import { calculateFamilyAllowance, createEnteredDeduction } from '../commonItems';
 import { listCommonWarnings } from '../commonWarnings';
+import { calculateTotals, createItem, createItemSum } from '../draftItems';
 import type { NetSalaryInput } from '../input';
-import { calculateTotals, createItem, createItemSum } from '../items';
 import { parseMoney } from '../money';
 import { DAYS_PER_MONTH } from '../remuneration';
 import { getReferenceDate, getTables } from '../tables/tableLookup';
@@ -23,7 +23,7 @@ export function calculateNetSalary(input: NetSalaryInput): SimpleBreakdown {
     type: 'net',
     ...calculateTotals([
       salary,
-      calculateFamilyAllowance(grossSalary, familyAllowanceChildCount, DAYS_PER_MONTH, tables),
+      calculateFamilyAllowance(salary.amount, familyAllowanceChildCount, DAYS_PER_MONTH, tables),
       createInssItem(taxes.inss),
       createIncomeTaxItem(taxes.incomeTax),
       createEnteredDeduction('alimony', alimony),

@@ -1,8 +1,8 @@
-import type { ItemOf, SimpleBreakdown } from '../breakdown';
+import type { SimpleBreakdown } from '../breakdown';
 import { listCommonWarnings } from '../commonWarnings';
+import { calculateTotals, createItem, createItemSum, type DraftOf } from '../draftItems';
 import { parseHours, parseTotalMinutes } from '../hours';
 import type { DecimalString, HoursString, OvertimeInput } from '../input';
-import { calculateTotals, createItem, createItemSum } from '../items';
 import type { LegalReferenceId } from '../legalReferences';
 import { applyRate, parseMoney, prorateMoney, toDecimalString } from '../money';
 import type { Sum } from '../operands';
@@ -17,7 +17,7 @@ function calculateOvertimePay<Id extends keyof typeof OVERTIME_RULES>(
   id: Id,
   hours: HoursString,
   { monthlySalary, monthlyHours }: OvertimeInput,
-): ItemOf<Id> {
+): DraftOf<Id> {
   const { multiplier, legalRefs } = OVERTIME_RULES[id];
   const { numerator, denominator } = parseHours(hours);
   const salary = parseMoney(monthlySalary);
@@ -40,7 +40,7 @@ function calculateOvertimePay<Id extends keyof typeof OVERTIME_RULES>(
 function calculateWeeklyRestPay(
   base: Sum,
   { workingDays, restDays }: OvertimeInput,
-): ItemOf<'weeklyRestPay'> {
+): DraftOf<'weeklyRestPay'> {
   return createItem(
     'weeklyRestPay',
     'earning',

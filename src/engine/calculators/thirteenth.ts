@@ -1,12 +1,13 @@
 import { monthsInYear } from 'date-fns/constants';
 
-import type { ItemOf, SimpleBreakdown } from '../breakdown';
+import type { SimpleBreakdown } from '../breakdown';
 import { createIsoDate, getYear } from '../calendar/isoDate';
 import { calculateThirteenthSalary } from '../commonItems';
 import { listCommonWarnings } from '../commonWarnings';
+import { calculateTotals, createItem, createItemSum, type DraftOf } from '../draftItems';
 import type { ThirteenthInput } from '../input';
-import { calculateTotals, createItem, createItemSum, getItemAmount } from '../items';
-import { applyPercent, parseMoney, subtractDownToZero, sumMoney } from '../money';
+import { getItemAmount } from '../items';
+import { applyPercent, parseMoney, subtractDownToZero, sumMoney, toDecimalString } from '../money';
 import { calculateRemuneration } from '../remuneration';
 import { getReferenceDate, getTables } from '../tables/tableLookup';
 import { createIncomeTaxItem } from '../taxes/incomeTax';
@@ -16,7 +17,7 @@ import { calculatePayrollTaxes, type PayrollTaxes } from '../taxes/payrollTaxes'
 type GrossInput = Pick<ThirteenthInput, 'monthlySalary' | 'averageExtras' | 'monthsWorked'>;
 
 /** The months worked are taken to be the last ones of the year. */
-export function calculateGrossThirteenth(input: GrossInput): ItemOf<'thirteenthSalary'> {
+export function calculateGrossThirteenth(input: GrossInput): DraftOf<'thirteenthSalary'> {
   const count = input.monthsWorked;
   const twelfths = { count, periodStartMonth: 1, offset: monthsInYear - count };
   return calculateThirteenthSalary(calculateRemuneration(input), twelfths, ['law4090:1']);
@@ -25,36 +26,40 @@ export function calculateGrossThirteenth(input: GrossInput): ItemOf<'thirteenthS
 /** Lei 4.749 art. 2: half, with no deductions, by 30 November. */
 function calculateFirstInstallment(
   { firstInstallmentPaid }: ThirteenthInput,
-  thirteenth: ItemOf<'thirteenthSalary'>,
+  thirteenth: DraftOf<'thirteenthSalary'>,
   year: number,
-): ItemOf<'firstInstallment'> {
+): DraftOf<'firstInstallment'> {
   const isEntered = firstInstallmentPaid !== undefined;
   return createItem(
     'firstInstallment',
     'info',
-    isEntered ? parseMoney(firstInstallmentPaid) : applyPercent(getItemAmount(thirteenth), 50),
-    { thirteenth: thirteenth.amount, isEntered, dueDate: createIsoDate(year, 11, 30) },
+    isEntered ? parseMoney(firstInstallmentPaid) : applyPercent(thirteenth.amount, 50),
+    {
+      thirteenth: toDecimalString(thirteenth.amount),
+      isEntered,
+      dueDate: createIsoDate(year, 11, 30),
+    },
     ['law4749:2'],
   );
 }
 
 /** Lei 4.749 art. 1: the rest, less both taxes on the whole 13th, by 20 December. */
 function calculateSecondInstallment(
-  thirteenth: ItemOf<'thirteenthSalary'>,
+  thirteenth: DraftOf<'thirteenthSalary'>,
   { inss, incomeTax }: PayrollTaxes,
-  first: ItemOf<'firstInstallment'>,
+  first: DraftOf<'firstInstallment'>,
   year: number,
-): ItemOf<'secondInstallment'> {
-  const deductions = sumMoney([inss, incomeTax, first].map(getItemAmount));
+): DraftOf<'secondInstallment'> {
+  const deductions = sumMoney([getItemAmount(inss), getItemAmount(incomeTax), first.amount]);
   return createItem(
     'secondInstallment',
     'info',
-    subtractDownToZero(getItemAmount(thirteenth), deductions),
+    subtractDownToZero(thirteenth.amount, deductions),
     {
-      thirteenth: thirteenth.amount,
+      thirteenth: toDecimalString(thirteenth.amount),
       inss: inss.amount,
       incomeTax: incomeTax.amount,
-      firstInstallment: first.amount,
+      firstInstallment: toDecimalString(first.amount),
       dueDate: createIsoDate(year, 12, 20),
     },
     ['law4749:1'],

@@ -1,7 +1,8 @@
-import type { BreakdownItem, ItemOf, SimpleBreakdown } from '../breakdown';
+import type { SimpleBreakdown } from '../breakdown';
 import { listCommonWarnings } from '../commonWarnings';
+import { calculateTotals, createItem, type DraftItem, type DraftOf } from '../draftItems';
 import type { DecimalString, TerminationReason, UnemploymentInput } from '../input';
-import { calculateTotals, createItem, getItemAmount } from '../items';
+import { getItemAmount } from '../items';
 import {
   addMoney,
   applyRate,
@@ -9,6 +10,7 @@ import {
   getLargerMoney,
   getSmallerMoney,
   multiplyMoney,
+  parseConstant,
   parseMoney,
   prorateMoney,
   roundMoney,
@@ -45,7 +47,7 @@ function countInstallments(monthsWorked: number): number {
 /** Lei 7.998 art. 3: eligibility by `reason` alone. */
 export function createReasonEligibility(
   reason: TerminationReason,
-): ItemOf<'unemploymentEligibility'> {
+): DraftOf<'unemploymentEligibility'> {
   const { hasUnemploymentInsurance, legalRefs } = REASON_RULES[reason];
   const status = hasUnemploymentInsurance ? 'eligibleReason' : 'ineligibleReason';
   return createItem('unemploymentEligibility', 'info', ZERO_MONEY, { status, reason }, [
@@ -56,7 +58,7 @@ export function createReasonEligibility(
 
 function findIneligibility(
   input: UnemploymentInput,
-): ItemOf<'unemploymentEligibility'> | undefined {
+): DraftOf<'unemploymentEligibility'> | undefined {
   const { reason = 'withoutCause', monthsWorkedLast36: monthsWorked, priorRequests } = input;
   if (!REASON_RULES[reason].hasUnemploymentInsurance) return createReasonEligibility(reason);
   const { requiredMonths } = getRequestRule(priorRequests);
@@ -71,7 +73,7 @@ function findIneligibility(
 }
 
 /** Lei 7.998 art. 5 §1. */
-function calculateAverageSalary(lastSalaries: DecimalString[]): ItemOf<'averageSalary'> {
+function calculateAverageSalary(lastSalaries: DecimalString[]): DraftOf<'averageSalary'> {
   const salaries = lastSalaries.map(parseMoney);
   return createItem(
     'averageSalary',
@@ -85,9 +87,9 @@ function calculateAverageSalary(lastSalaries: DecimalString[]): ItemOf<'averageS
 function applyBracket(average: Money, tables: TaxTables): InstallmentOperands['bracket'] {
   let lowerLimit = ZERO_AMOUNT;
   for (const { upTo, rate, fixed } of tables.unemploymentBrackets) {
-    if (!exceedsMoney(average, parseMoney(upTo))) {
-      const excess = subtractMoney(average, parseMoney(lowerLimit));
-      const amount = roundMoney(addMoney(parseMoney(fixed), applyRate(excess, rate)));
+    if (!exceedsMoney(average, parseConstant(upTo))) {
+      const excess = subtractMoney(average, parseConstant(lowerLimit));
+      const amount = roundMoney(addMoney(parseConstant(fixed), applyRate(excess, rate)));
       return { lowerLimit, rate, fixed, amount: toDecimalString(amount) };
     }
     lowerLimit = upTo;
@@ -97,15 +99,15 @@ function applyBracket(average: Money, tables: TaxTables): InstallmentOperands['b
 
 /** Lei 7.998 art. 5: the bracket's amount, between the minimum wage and the ceiling. */
 function calculateInstallment(
-  average: ItemOf<'averageSalary'>,
+  average: DraftOf<'averageSalary'>,
   tables: TaxTables,
-): ItemOf<'installmentAmount'> {
-  const bracket = applyBracket(getItemAmount(average), tables);
-  const floor = parseMoney(tables.minimumWage);
-  const ceiling = parseMoney(tables.unemploymentCeiling);
+): DraftOf<'installmentAmount'> {
+  const bracket = applyBracket(average.amount, tables);
+  const floor = parseConstant(tables.minimumWage);
+  const ceiling = parseConstant(tables.unemploymentCeiling);
   const bracketAmount = bracket ? getItemAmount(bracket) : ceiling;
   const operands: InstallmentOperands = {
-    averageSalary: average.amount,
+    averageSalary: toDecimalString(average.amount),
     bracket,
     tableVersion: tables.version,
   };
@@ -117,15 +119,15 @@ function calculateInstallment(
 
 function calculateBenefit(
   { monthsWorkedLast36: monthsWorked, priorRequests }: UnemploymentInput,
-  installment: ItemOf<'installmentAmount'>,
-): ItemOf<'unemploymentBenefit'> {
+  installment: DraftOf<'installmentAmount'>,
+): DraftOf<'unemploymentBenefit'> {
   const installmentCount = countInstallments(monthsWorked);
   return createItem(
     'unemploymentBenefit',
     'earning',
-    multiplyMoney(getItemAmount(installment), installmentCount),
+    multiplyMoney(installment.amount, installmentCount),
     {
-      installmentAmount: installment.amount,
+      installmentAmount: toDecimalString(installment.amount),
       installmentCount,
       monthsWorked,
       ...getRequestRule(priorRequests),
@@ -134,7 +136,7 @@ function calculateBenefit(
   );
 }
 
-function listItems(input: UnemploymentInput, tables: TaxTables): BreakdownItem[] {
+function listItems(input: UnemploymentInput, tables: TaxTables): DraftItem[] {
   const ineligibility = findIneligibility(input);
   if (ineligibility) return [ineligibility];
   const average = calculateAverageSalary(input.last3Salaries);
@@ -145,7 +147,7 @@ function listItems(input: UnemploymentInput, tables: TaxTables): BreakdownItem[]
 export function calculateUnemployment(input: UnemploymentInput): SimpleBreakdown {
   const date = getReferenceDate(input);
   const tables = getUnemploymentTables(date);
-  const averageSalary = calculateAverageSalary(input.last3Salaries).amount;
+  const averageSalary = toDecimalString(calculateAverageSalary(input.last3Salaries).amount);
   return {
     type: 'unemployment',
     ...calculateTotals(listItems(input, tables)),

@@ -1,8 +1,9 @@
-import type { ItemOf, SimpleBreakdown } from '../breakdown';
+import type { SimpleBreakdown } from '../breakdown';
 import { calculateVacationThird } from '../commonItems';
 import { listCommonWarnings } from '../commonWarnings';
+import { calculateTotals, createItem, createItemSum, createSum, type DraftOf } from '../draftItems';
 import type { VacationInput } from '../input';
-import { calculateTotals, createItem, createItemSum, createSum, getItemAmount } from '../items';
+import { getItemAmount } from '../items';
 import { parseMoney, prorateMoney, subtractDownToZero, toDecimalString } from '../money';
 import type { IncomeTaxCalculation, Remuneration } from '../operands';
 import { calculatePayForDays, calculateRemuneration, DAYS_PER_MONTH } from '../remuneration';
@@ -21,19 +22,19 @@ const MINIMUM_VACATION_DAYS = 5;
 function calculateVacationPay(
   input: VacationInput,
   remuneration: Remuneration,
-): ItemOf<'vacationPay'> {
+): DraftOf<'vacationPay'> {
   const requestedDays = input.days;
   const days = input.sellTenDays
     ? Math.min(requestedDays, MAXIMUM_VACATION_DAYS_WHEN_SELLING)
     : requestedDays;
-  const amount = calculatePayForDays(remuneration.total, days);
+  const amount = calculatePayForDays(parseMoney(remuneration.total), days);
   return createItem('vacationPay', 'earning', amount, { remuneration, days, requestedDays }, [
     'clt:142',
   ]);
 }
 
 /** CLT art. 143: the sold days with their third, free of both taxes. */
-function calculateBonus(remuneration: Remuneration): ItemOf<'vacationBonus'> {
+function calculateBonus(remuneration: Remuneration): DraftOf<'vacationBonus'> {
   const amount = prorateMoney(parseMoney(remuneration.total), SOLD_DAYS * 4, DAYS_PER_MONTH * 3);
   return createItem('vacationBonus', 'earning', amount, { remuneration, days: SOLD_DAYS }, [
     'clt:143',
@@ -43,11 +44,11 @@ function calculateBonus(remuneration: Remuneration): ItemOf<'vacationBonus'> {
 
 /** Solução de Consulta Cosit 209/2021: the extra tax if the bonus's third counts as income. */
 function calculatePossibleBonusTax(
-  bonus: ItemOf<'vacationBonus'>,
+  bonus: DraftOf<'vacationBonus'>,
   withheld: IncomeTaxCalculation,
   tables: TaxTables,
-): ItemOf<'possibleBonusTax'> {
-  const bonusThird = prorateMoney(getItemAmount(bonus), 1, 4);
+): DraftOf<'possibleBonusTax'> {
+  const bonusThird = prorateMoney(bonus.amount, 1, 4);
   const income = createSum([parseMoney(withheld.income.total), bonusThird]);
   const calculation = calculateIncomeTax(
     { income, inss: withheld.inss, dependents: withheld.dependents },
@@ -58,7 +59,7 @@ function calculatePossibleBonusTax(
     'info',
     subtractDownToZero(getItemAmount(calculation), getItemAmount(withheld)),
     {
-      bonus: bonus.amount,
+      bonus: toDecimalString(bonus.amount),
       bonusThird: toDecimalString(bonusThird),
       calculation,
       withheldTax: withheld.amount,
@@ -72,7 +73,7 @@ export function calculateVacation(input: VacationInput): SimpleBreakdown {
   const tables = getTables(date);
   const remuneration = calculateRemuneration(input);
   const pay = calculateVacationPay(input, remuneration);
-  const third = calculateVacationThird(createItemSum([pay]));
+  const third = calculateVacationThird([pay]);
   const bonus = input.sellTenDays ? calculateBonus(remuneration) : undefined;
   const taxes = calculatePayrollTaxes(
     { income: createItemSum([pay, third]), dependents: input.dependents },

@@ -1,11 +1,12 @@
 import { addDays, addMonths, isIsoDate } from './isoDate';
 
-test.each(['2024-02-29', '2026-12-31'])('%s is a date', (value) => {
+test.each(['2024-02-29', '2000-02-29', '2026-12-31'])('%s is a date', (value) => {
   expect(isIsoDate(value)).toBe(true);
 });
 
 test.each([
   '2026-02-29',
+  '2100-02-29',
   '2026-04-31',
   '2026-13-01',
   '2026-1-1',

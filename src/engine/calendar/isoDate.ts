@@ -2,33 +2,45 @@
 // use UTC arithmetic. Two `IsoDate` values compare correctly as strings.
 import { millisecondsInDay, monthsInYear } from 'date-fns/constants';
 
+import { parseDigits } from '../digits';
 import type { IsoDate } from '../input';
 
 const ISO_DATE_PATTERN = /^[12]\d{3}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
+const SHORTEST_MONTH_DAYS = 28;
+const THIRTY_DAY_MONTHS = [4, 6, 9, 11];
 
 export function getYear(date: IsoDate): number {
-  return Number(date.slice(0, 4));
+  return parseDigits(date, 0, 4);
 }
 
 /** January is 1. */
 export function getMonth(date: IsoDate): number {
-  return Number(date.slice(5, 7));
+  return parseDigits(date, 5, 7);
 }
 
 export function getDayOfMonth(date: IsoDate): number {
-  return Number(date.slice(8, 10));
+  return parseDigits(date, 8, 10);
+}
+
+function formatTwoDigits(value: number): string {
+  return value < 10 ? `0${value}` : `${value}`;
 }
 
 export function createIsoDate(year: number, month: number, day: number): IsoDate {
-  return `${year}-${String(month).padStart(2, '0')}-${String(day).padStart(2, '0')}`;
+  return `${year}-${formatTwoDigits(month)}-${formatTwoDigits(day)}`;
 }
 
 function toTimestamp(date: IsoDate): number {
   return Date.UTC(getYear(date), getMonth(date) - 1, getDayOfMonth(date));
 }
 
+function isLeapYear(year: number): boolean {
+  return year % 4 === 0 && (year % 100 !== 0 || year % 400 === 0);
+}
+
 export function countDaysInMonth(year: number, month: number): number {
-  return (Date.UTC(year, month) - Date.UTC(year, month - 1)) / millisecondsInDay;
+  if (month === 2) return isLeapYear(year) ? 29 : 28;
+  return THIRTY_DAY_MONTHS.includes(month) ? 30 : 31;
 }
 
 /** True for an existing day of the years 1000 to 2999, written as `YYYY-MM-DD`. */
@@ -41,6 +53,10 @@ export function isIsoDate(value: unknown): value is IsoDate {
 }
 
 export function addDays(date: IsoDate, dayCount: number): IsoDate {
+  const day = getDayOfMonth(date) + dayCount;
+  // Most additions stay within the month, which needs no `Date`.
+  if (day >= 1 && day <= SHORTEST_MONTH_DAYS)
+    return createIsoDate(getYear(date), getMonth(date), day);
   const result = new Date(toTimestamp(date) + dayCount * millisecondsInDay);
   return createIsoDate(result.getUTCFullYear(), result.getUTCMonth() + 1, result.getUTCDate());
 }

@@ -4,8 +4,8 @@ import { getYear, getYearEnd } from '../calendar/isoDate';
 import { calculateServiceLength, countAnniversaries } from '../calendar/serviceLength';
 import type { IsoDate, TerminationInput } from '../input';
 import type { ItemId } from '../itemIds';
-import { findItem, sumItems } from '../items';
-import type { Money } from '../money';
+import { findItem, getItemAmount } from '../items';
+import { sumMoney, type Money } from '../money';
 import { REASON_RULES } from '../termination/reasons';
 import { getVacationPeriod } from '../termination/vacationPeriods';
 
@@ -63,7 +63,7 @@ export function calculateEntitlements(input: TerminationInput, date: IsoDate): E
   const { facts, items: finalItems } = calculateEndingOn(input, date);
   const closedItems = listClosedItems(input, date);
   const items = [...closedItems, ...finalItems];
-  const sumPay = (ids: ItemId[]): Money => sumItems(selectItems(items, ids));
+  const sumPay = (ids: ItemId[]): Money => sumMoney(selectItems(items, ids).map(getItemAmount));
   const closedMonths = findItem(closedItems, 'thirteenthSalary')?.operands.twelfths.count ?? 0;
   // Where twelfths are paid, they already add up to the period, so completing it gains only the
   // doubling of an older one.

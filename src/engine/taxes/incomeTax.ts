@@ -1,6 +1,6 @@
-import type { ItemOf } from '../breakdown';
+import { createItem, type DraftOf } from '../draftItems';
 import type { DecimalString } from '../input';
-import { createItem, getItemAmount } from '../items';
+import { getItemAmount } from '../items';
 import type { LegalReferenceId } from '../legalReferences';
 import {
   applyRate,
@@ -8,6 +8,7 @@ import {
   getSmallerMoney,
   isZeroMoney,
   multiplyMoney,
+  parseConstant,
   parseMoney,
   parseOptionalMoney,
   roundMoney,
@@ -34,7 +35,7 @@ export interface IncomeTaxInput {
 
 function findBracket(taxBase: Money, tables: TaxTables): TaxTables['irBrackets'][number] {
   const bracket = tables.irBrackets.find(
-    ({ upTo }) => upTo === null || !exceedsMoney(taxBase, parseMoney(upTo)),
+    ({ upTo }) => upTo === null || !exceedsMoney(taxBase, parseConstant(upTo)),
   );
   if (!bracket) throw new Error(`irBrackets of tables ${tables.version} must end with upTo null.`);
   return bracket;
@@ -46,15 +47,15 @@ function calculateReduction(
   tableTax: Money,
   rule: IncomeTaxReductionRule | null,
 ): IncomeTaxReduction | undefined {
-  if (!rule || isZeroMoney(tableTax) || exceedsMoney(income, parseMoney(rule.phaseOutUpTo))) {
+  if (!rule || isZeroMoney(tableTax) || exceedsMoney(income, parseConstant(rule.phaseOutUpTo))) {
     return undefined;
   }
-  if (!exceedsMoney(income, parseMoney(rule.fullExemptUpTo))) {
-    const amount = getSmallerMoney(parseMoney(rule.maximumReduction), tableTax);
+  if (!exceedsMoney(income, parseConstant(rule.fullExemptUpTo))) {
+    const amount = getSmallerMoney(parseConstant(rule.maximumReduction), tableTax);
     return { type: 'full', incomeLimit: rule.fullExemptUpTo, amount: toDecimalString(amount) };
   }
   const formulaAmount = roundMoney(
-    subtractDownToZero(parseMoney(rule.phaseOutConstant), applyRate(income, rule.phaseOutRate)),
+    subtractDownToZero(parseConstant(rule.phaseOutConstant), applyRate(income, rule.phaseOutRate)),
   );
   return {
     type: 'partial',
@@ -71,19 +72,19 @@ export function calculateIncomeTax(input: IncomeTaxInput, tables: TaxTables): In
   const income = parseMoney(input.income.total);
   const alimony = parseOptionalMoney(input.alimony);
   const dependentsDeduction = multiplyMoney(
-    parseMoney(tables.irDependentDeduction),
+    parseConstant(tables.irDependentDeduction),
     input.dependents,
   );
   const itemized = sumMoney([parseMoney(input.inss), dependentsDeduction, alimony]);
-  const simplified = parseMoney(tables.irSimplifiedDiscount);
+  const simplified = parseConstant(tables.irSimplifiedDiscount);
   const isSimplified = exceedsMoney(simplified, itemized);
   const taxBase = subtractDownToZero(income, isSimplified ? simplified : itemized);
 
   const { rate, deduct } = findBracket(taxBase, tables);
-  const tableTax = roundMoney(subtractDownToZero(applyRate(taxBase, rate), parseMoney(deduct)));
+  const tableTax = roundMoney(subtractDownToZero(applyRate(taxBase, rate), parseConstant(deduct)));
   const reduction = calculateReduction(income, tableTax, tables.irReductionRule);
   const taxDue = subtractMoney(tableTax, getItemAmount(reduction));
-  const isWithheld = input.isThirteenth || exceedsMoney(taxDue, parseMoney(MAXIMUM_WAIVED_TAX));
+  const isWithheld = input.isThirteenth || exceedsMoney(taxDue, parseConstant(MAXIMUM_WAIVED_TAX));
 
   return {
     income: input.income,
@@ -112,7 +113,10 @@ export function listIncomeTaxLaws(calculation: IncomeTaxCalculation): LegalRefer
   return legalRefs;
 }
 
-export function createIncomeTaxItem(calculation: IncomeTaxCalculation): ItemOf<'incomeTax'> {
-  const legalRefs = listIncomeTaxLaws(calculation);
+export function createIncomeTaxItem(
+  calculation: IncomeTaxCalculation,
+  exemptionLaws: LegalReferenceId[] = [],
+): DraftOf<'incomeTax'> {
+  const legalRefs = [...listIncomeTaxLaws(calculation), ...exemptionLaws];
   return createItem('incomeTax', 'deduction', getItemAmount(calculation), calculation, legalRefs);
 }

@@ -1,10 +1,12 @@
-import type { ItemOf } from '../breakdown';
-import { createItem, getItemAmount } from '../items';
+import { createItem, type DraftOf } from '../draftItems';
+import { getItemAmount } from '../items';
+import type { LegalReferenceId } from '../legalReferences';
 import {
   addMoney,
   applyRate,
   exceedsMoney,
   getSmallerMoney,
+  parseConstant,
   parseMoney,
   roundMoney,
   subtractMoney,
@@ -22,10 +24,11 @@ export function calculateInss(base: Sum, tables: TaxTables): InssCalculation {
   let total = ZERO_MONEY;
   for (const { upTo, rate } of tables.inssBrackets) {
     if (!exceedsMoney(income, taxedIncome)) break;
-    const slice = subtractMoney(getSmallerMoney(income, parseMoney(upTo)), taxedIncome);
+    const sliceEnd = getSmallerMoney(income, parseConstant(upTo));
+    const slice = subtractMoney(sliceEnd, taxedIncome);
     const amount = applyRate(slice, rate);
     brackets.push({ slice: toDecimalString(slice), rate, amount: toDecimalString(amount) });
-    taxedIncome = addMoney(taxedIncome, slice);
+    taxedIncome = sliceEnd;
     total = addMoney(total, amount);
   }
   return {
@@ -37,6 +40,12 @@ export function calculateInss(base: Sum, tables: TaxTables): InssCalculation {
   };
 }
 
-export function createInssItem(calculation: InssCalculation): ItemOf<'inss'> {
-  return createItem('inss', 'deduction', getItemAmount(calculation), calculation, ['law8212:20']);
+export function createInssItem(
+  calculation: InssCalculation,
+  exemptionLaws: LegalReferenceId[] = [],
+): DraftOf<'inss'> {
+  return createItem('inss', 'deduction', getItemAmount(calculation), calculation, [
+    'law8212:20',
+    ...exemptionLaws,
+  ]);
 }

@@ -1,8 +1,8 @@
 import type { TerminationBreakdown } from '../breakdown';
 import { createReasonEligibility } from '../calculators/unemployment';
 import { calculateFamilyAllowance } from '../commonItems';
+import { calculateTotals, createItemSum, getDraftAmount, sumItems } from '../draftItems';
 import type { TerminationInput } from '../input';
-import { calculateTotals, createItemSum, getItemAmount, sumItems } from '../items';
 import {
   parseMoney,
   parseOptionalMoney,
@@ -29,7 +29,9 @@ function createContext(input: TerminationInput): TerminationContext {
   const tables = getTables(input.endDate);
   const incomeTaxTables = getTables(input.paymentDate ?? input.endDate);
   const facts = calculateFacts(input, tables);
-  return { input, facts, rules: REASON_RULES[facts.effectiveReason], tables, incomeTaxTables };
+  const monthlyPay = parseMoney(facts.remuneration.total);
+  const rules = REASON_RULES[facts.effectiveReason];
+  return { input, facts, monthlyPay, rules, tables, incomeTaxTables };
 }
 
 export function calculateTermination(input: TerminationInput): TerminationBreakdown {
@@ -38,7 +40,6 @@ export function calculateTermination(input: TerminationInput): TerminationBreakd
   const deadlines = calculateDeadlines(input.endDate);
 
   const finalMonthItems = listFinalMonthItems(context);
-  const finalMonthIncome = createItemSum(finalMonthItems);
   const noticePay = calculateNoticePay(context);
   const thirteenth = calculateThirteenthItems(context);
   const thirteenthItems = [
@@ -49,7 +50,7 @@ export function calculateTermination(input: TerminationInput): TerminationBreakd
   const employerEarnings = [
     ...finalMonthItems,
     calculateFamilyAllowance(
-      facts.remuneration.total,
+      context.monthlyPay,
       input.familyAllowanceChildCount ?? 0,
       facts.balanceDays.paidDays,
       tables,
@@ -60,18 +61,18 @@ export function calculateTermination(input: TerminationInput): TerminationBreakd
     earlyEndItem?.kind === 'earning' ? earlyEndItem : undefined,
   ];
 
-  const deductions = listDeductions(context, finalMonthIncome, thirteenth);
-  const capped = capDeductions(deductions, sumItems(employerEarnings));
+  const uncappedDeductions = listDeductions(context, createItemSum(finalMonthItems), thirteenth);
+  const capped = capDeductions(uncappedDeductions, sumItems(employerEarnings));
   const fgts = calculateFgtsItems(context, {
-    finalMonth: parseMoney(finalMonthIncome.total),
-    notice: getItemAmount(noticePay),
+    finalMonth: sumItems(finalMonthItems),
+    notice: getDraftAmount(noticePay),
     thirteenth: subtractDownToZero(
       sumItems(thirteenthItems),
       parseOptionalMoney(getThirteenthAdvance(input)),
     ),
   });
 
-  const totals = calculateTotals([
+  const { items, gross, deductions, net } = calculateTotals([
     ...employerEarnings,
     fgts.fine,
     ...capped.items,
@@ -82,13 +83,14 @@ export function calculateTermination(input: TerminationInput): TerminationBreakd
   ]);
   return {
     type: 'termination',
-    ...totals,
-    employerPayment: toDecimalString(
-      subtractMoney(parseMoney(totals.net), getItemAmount(fgts.fine)),
-    ),
-    fgtsPayment: fgts.fine.amount,
+    items,
+    gross,
+    deductions,
+    net,
+    employerPayment: toDecimalString(subtractMoney(parseMoney(net), fgts.fine.amount)),
+    fgtsPayment: toDecimalString(fgts.fine.amount),
     tableVersion: tables.version,
-    warnings: listTerminationWarnings(context, deductions, capped.uncoveredAmount),
+    warnings: listTerminationWarnings(context, uncappedDeductions, capped.uncoveredAmount),
     facts,
     deadlines,
   };

@@ -1,5 +1,6 @@
 import type { TerminationFacts } from '../breakdown';
 import type { TerminationInput } from '../input';
+import type { Money } from '../money';
 import type { TaxTables } from '../tables/taxTables';
 import type { ReasonRules } from './reasons';
 
@@ -7,6 +8,8 @@ import type { ReasonRules } from './reasons';
 export interface TerminationContext {
   input: TerminationInput;
   facts: TerminationFacts;
+  /** `facts.remuneration.total`, parsed. */
+  monthlyPay: Money;
   rules: ReasonRules;
   tables: TaxTables;
   incomeTaxTables: TaxTables;

@@ -1,8 +1,7 @@
-import type { ItemOf, TerminationDeadlines } from '../breakdown';
+import type { TerminationDeadlines } from '../breakdown';
 import { addDays, addYears } from '../calendar/isoDate';
+import { createItem, type DraftOf } from '../draftItems';
 import type { IsoDate } from '../input';
-import { createItem } from '../items';
-import { parseMoney } from '../money';
 import type { TerminationContext } from './context';
 
 /** CLT art. 477 §6. */
@@ -23,14 +22,14 @@ export function calculateDeadlines(endDate: IsoDate): TerminationDeadlines {
 
 /** CLT art. 477 §8: one remuneration for paying after `deadline`. */
 export function calculateLatePaymentFine(
-  { input: { paymentDate }, facts: { remuneration } }: TerminationContext,
+  { input: { paymentDate }, facts: { remuneration }, monthlyPay }: TerminationContext,
   deadline: IsoDate,
-): ItemOf<'latePaymentFine'> | undefined {
+): DraftOf<'latePaymentFine'> | undefined {
   if (paymentDate === undefined || paymentDate <= deadline) return undefined;
   return createItem(
     'latePaymentFine',
     'info',
-    parseMoney(remuneration.total),
+    monthlyPay,
     { remuneration, deadline, paymentDate },
     ['clt:477:6', 'clt:477:8'],
   );

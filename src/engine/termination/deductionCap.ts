@@ -1,5 +1,4 @@
-import type { BreakdownItem } from '../breakdown';
-import { getItemAmount } from '../items';
+import type { DraftItem } from '../draftItems';
 import {
   addMoney,
   exceedsMoney,
@@ -10,25 +9,25 @@ import {
 } from '../money';
 
 export interface CappedDeductions {
-  items: BreakdownItem[];
+  items: DraftItem[];
   /** The part of the deductions that the earnings could not cover. */
   uncoveredAmount: Money;
 }
 
 /** Limits each deduction, in order, to what is left of `earnings`. */
-export function capDeductions(deductions: BreakdownItem[], earnings: Money): CappedDeductions {
-  const items: BreakdownItem[] = [];
+export function capDeductions(deductions: DraftItem[], earnings: Money): CappedDeductions {
+  const items: DraftItem[] = [];
   let remainder = earnings;
   let uncoveredAmount = ZERO_MONEY;
   for (const item of deductions) {
-    const amount = getItemAmount(item);
+    const { amount } = item;
     if (exceedsMoney(amount, remainder)) {
       const cap = {
-        uncappedAmount: item.amount,
+        uncappedAmount: toDecimalString(amount),
         earnings: toDecimalString(earnings),
         earlierDeductions: toDecimalString(subtractMoney(earnings, remainder)),
       };
-      items.push({ ...item, amount: toDecimalString(remainder), cap });
+      items.push({ ...item, amount: remainder, cap });
       uncoveredAmount = addMoney(uncoveredAmount, subtractMoney(amount, remainder));
       remainder = ZERO_MONEY;
     } else {

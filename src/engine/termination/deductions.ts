@@ -1,8 +1,7 @@
-import type { BreakdownItem } from '../breakdown';
 import { createEnteredDeduction } from '../commonItems';
+import { createItem, createItemSum, type DraftItem, type OptionalItem } from '../draftItems';
 import type { DecimalString, TerminationInput } from '../input';
-import { createItem, createItemSum, getItemAmount, type OptionalItem } from '../items';
-import type { LegalReferenceId } from '../legalReferences';
+import { getItemAmount } from '../items';
 import { subtractDownToZero, ZERO_AMOUNT } from '../money';
 import type { Sum } from '../operands';
 import { createIncomeTaxItem, listIncomeTaxLaws } from '../taxes/incomeTax';
@@ -17,12 +16,8 @@ export function getThirteenthAdvance(input: TerminationInput): DecimalString | u
   return input.isThirteenthPaid ? undefined : input.thirteenthAdvance;
 }
 
-function appendLegalRefs(item: BreakdownItem, legalRefs: LegalReferenceId[]): BreakdownItem {
-  return { ...item, legalRefs: [...item.legalRefs, ...legalRefs] };
-}
-
-/** The appended references exempt notice, vacation and indemnities from each tax. */
-function listFinalMonthTaxes(context: TerminationContext, income: Sum): BreakdownItem[] {
+/** The references exempt notice, vacation and indemnities from each tax. */
+function listFinalMonthTaxes(context: TerminationContext, income: Sum): DraftItem[] {
   const { dependents, alimony } = context.input;
   const { inss, incomeTax } = calculatePayrollTaxes(
     { income, dependents, alimony },
@@ -30,8 +25,8 @@ function listFinalMonthTaxes(context: TerminationContext, income: Sum): Breakdow
     context.incomeTaxTables,
   );
   return [
-    appendLegalRefs(createInssItem(inss), ['law8212:28:9']),
-    appendLegalRefs(createIncomeTaxItem(incomeTax), ['law7713:6:V', 'stjPrecedent:386']),
+    createInssItem(inss, ['law8212:28:9']),
+    createIncomeTaxItem(incomeTax, ['law7713:6:V', 'stjPrecedent:386']),
   ];
 }
 
@@ -50,7 +45,7 @@ function calculateThirteenthTaxes(
 function listThirteenthTaxes(
   context: TerminationContext,
   { earned, onNotice }: ThirteenthItems,
-): BreakdownItem[] {
+): DraftItem[] {
   if (!earned) return [];
   const { inss, incomeTax } = calculateThirteenthTaxes(context, [earned, onNotice]);
   const paid = context.input.isThirteenthPaid
@@ -79,7 +74,7 @@ export function listDeductions(
   context: TerminationContext,
   finalMonthIncome: Sum,
   thirteenth: ThirteenthItems,
-): BreakdownItem[] {
+): DraftItem[] {
   const { input } = context;
   return [
     ...listFinalMonthTaxes(context, finalMonthIncome),

@@ -1,10 +1,9 @@
-import type { ItemOf } from '../breakdown';
 import { countDaysBetween } from '../calendar/isoDate';
-import { createItem } from '../items';
+import { createItem, type DraftOf } from '../draftItems';
 import { calculateHalfPayForDays } from '../remuneration';
 import type { TerminationContext } from './context';
 
-type EarlyEndItem = ItemOf<'earlyTerminationIndemnity'> | ItemOf<'earlyTerminationLiabilityCap'>;
+type EarlyEndItem = DraftOf<'earlyTerminationIndemnity'> | DraftOf<'earlyTerminationLiabilityCap'>;
 
 /**
  * Half the pay for the rest of a fixed term. The employer owes it (CLT art. 479), or may claim at
@@ -13,12 +12,13 @@ type EarlyEndItem = ItemOf<'earlyTerminationIndemnity'> | ItemOf<'earlyTerminati
 export function calculateEarlyEndItem({
   input,
   facts: { remuneration },
+  monthlyPay,
   rules,
 }: TerminationContext): EarlyEndItem | undefined {
   const plannedEnd = input.fixedTermPlannedEnd;
   if (!rules.earlyEndBy || plannedEnd === undefined) return undefined;
   const remainingDays = countDaysBetween(input.endDate, plannedEnd);
-  const amount = calculateHalfPayForDays(remuneration.total, remainingDays);
+  const amount = calculateHalfPayForDays(monthlyPay, remainingDays);
   const operands = { remuneration, remainingDays, plannedEnd };
   return rules.earlyEndBy === 'employer'
     ? createItem('earlyTerminationIndemnity', 'earning', amount, operands, ['clt:479'])

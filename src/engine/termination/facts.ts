@@ -33,7 +33,8 @@ export function calculateFacts(input: TerminationInput, tables: TaxTables): Term
   const noticeDays = calculateNoticeDays(serviceLength.years);
   const paidNoticeDays = countPaidNoticeDays(input, rules, noticeDays);
   const projectedEnd = addDays(endDate, countProjectedDays(rules, paidNoticeDays));
-  const projectedServiceMonths = countServiceMonths(calculateServiceLength(hireDate, projectedEnd));
+  const projectedService =
+    projectedEnd === endDate ? serviceLength : calculateServiceLength(hireDate, projectedEnd);
 
   return {
     effectiveReason,
@@ -50,7 +51,7 @@ export function calculateFacts(input: TerminationInput, tables: TaxTables): Term
     thirteenthMonths,
     thirteenthMonthsOnNotice: countThirteenthMonths(input, projectedEnd) - thirteenthMonths,
     vacationMonths: serviceMonths - serviceLength.years * monthsInYear,
-    vacationMonthsOnNotice: projectedServiceMonths - serviceMonths,
+    vacationMonthsOnNotice: countServiceMonths(projectedService) - serviceMonths,
     completesVacationPeriod: isWholeYearCount(serviceLength),
   };
 }

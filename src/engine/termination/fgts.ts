@@ -1,6 +1,11 @@
-import type { ItemOf } from '../breakdown';
-import { createItem, createSum, getItemAmount, type OptionalItem } from '../items';
-import { applyPercent, parseMoney, toDecimalString, type Money } from '../money';
+import {
+  createItem,
+  createSum,
+  getDraftAmount,
+  type DraftOf,
+  type OptionalItem,
+} from '../draftItems';
+import { applyPercent, parseMoney, sumMoney, toDecimalString, type Money } from '../money';
 import type { TerminationContext } from './context';
 
 /** Lei 8.036 art. 15. */
@@ -15,23 +20,23 @@ export interface DepositBases {
 }
 
 export interface FgtsItems {
-  fine: ItemOf<'fgtsFine'>;
+  fine: DraftOf<'fgtsFine'>;
   infoItems: OptionalItem[];
 }
 
-function estimateBalance({ facts }: TerminationContext): ItemOf<'fgtsEstimate'> {
+function estimateBalance({ facts, monthlyPay }: TerminationContext): DraftOf<'fgtsEstimate'> {
   const { remuneration, serviceMonths } = facts;
   return createItem(
     'fgtsEstimate',
     'info',
-    applyPercent(parseMoney(remuneration.total), DEPOSIT_PERCENT * serviceMonths),
+    applyPercent(monthlyPay, DEPOSIT_PERCENT * serviceMonths),
     { remuneration, percent: DEPOSIT_PERCENT, serviceMonths },
     ['law8036:15'],
   );
 }
 
 /** Lei 8.036 art. 18 §1. */
-function calculateFine({ input, rules }: TerminationContext, balance: Money): ItemOf<'fgtsFine'> {
+function calculateFine({ input, rules }: TerminationContext, balance: Money): DraftOf<'fgtsFine'> {
   const percent = rules.finePercent;
   const isBalanceEstimated = input.fgtsBalance === undefined;
   return createItem(
@@ -47,30 +52,28 @@ function calculateFine({ input, rules }: TerminationContext, balance: Money): It
 function calculateDeposit(
   { input }: TerminationContext,
   { finalMonth, notice, thirteenth }: DepositBases,
-): ItemOf<'fgtsDeposit'> {
+): DraftOf<'fgtsDeposit'> {
   const isBalanceEstimated = input.fgtsBalance === undefined;
-  const base = createSum(
-    isBalanceEstimated ? [notice, thirteenth] : [finalMonth, notice, thirteenth],
-  );
+  const terms = isBalanceEstimated ? [notice, thirteenth] : [finalMonth, notice, thirteenth];
   return createItem(
     'fgtsDeposit',
     'info',
-    applyPercent(parseMoney(base.total), DEPOSIT_PERCENT),
-    { base, percent: DEPOSIT_PERCENT, isBalanceEstimated },
+    applyPercent(sumMoney(terms), DEPOSIT_PERCENT),
+    { base: createSum(terms), percent: DEPOSIT_PERCENT, isBalanceEstimated },
     ['law8036:18'],
   );
 }
 
 function calculateFineOnDeposit(
   { rules }: TerminationContext,
-  deposit: ItemOf<'fgtsDeposit'>,
-): ItemOf<'fgtsFineOnDeposit'> {
+  deposit: DraftOf<'fgtsDeposit'>,
+): DraftOf<'fgtsFineOnDeposit'> {
   const percent = rules.finePercent;
   return createItem(
     'fgtsFineOnDeposit',
     'info',
-    applyPercent(getItemAmount(deposit), percent),
-    { base: deposit.amount, percent },
+    applyPercent(deposit.amount, percent),
+    { base: toDecimalString(deposit.amount), percent },
     ['law8036:18:1'],
   );
 }
@@ -80,15 +83,16 @@ function calculateWithdrawal(
   { input, rules }: TerminationContext,
   deposits: Money[],
   fines: Money[],
-): ItemOf<'fgtsWithdrawal'> {
+): DraftOf<'fgtsWithdrawal'> | undefined {
   const percent = rules.withdrawalPercent;
+  if (percent === 0) return undefined;
   const hasBirthdayWithdrawal = input.hasBirthdayWithdrawal ?? false;
-  const base = createSum(hasBirthdayWithdrawal ? fines : [...deposits, ...fines]);
+  const terms = hasBirthdayWithdrawal ? fines : [...deposits, ...fines];
   return createItem(
     'fgtsWithdrawal',
     'info',
-    applyPercent(parseMoney(base.total), percent),
-    { base, percent, hasFine: rules.finePercent > 0, hasBirthdayWithdrawal },
+    applyPercent(sumMoney(terms), percent),
+    { base: createSum(terms), percent, hasFine: rules.finePercent > 0, hasBirthdayWithdrawal },
     [hasBirthdayWithdrawal ? 'law8036:20-A' : 'law8036:20', ...rules.legalRefs],
   );
 }
@@ -96,14 +100,14 @@ function calculateWithdrawal(
 export function calculateFgtsItems(context: TerminationContext, bases: DepositBases): FgtsItems {
   const { fgtsBalance } = context.input;
   const estimate = fgtsBalance === undefined ? estimateBalance(context) : undefined;
-  const balance = fgtsBalance === undefined ? getItemAmount(estimate) : parseMoney(fgtsBalance);
+  const balance = fgtsBalance === undefined ? getDraftAmount(estimate) : parseMoney(fgtsBalance);
   const fine = calculateFine(context, balance);
   const deposit = calculateDeposit(context, bases);
   const fineOnDeposit = calculateFineOnDeposit(context, deposit);
   const withdrawal = calculateWithdrawal(
     context,
-    [balance, getItemAmount(deposit)],
-    [getItemAmount(fine), getItemAmount(fineOnDeposit)],
+    [balance, deposit.amount],
+    [fine.amount, fineOnDeposit.amount],
   );
   return { fine, infoItems: [estimate, deposit, fineOnDeposit, withdrawal] };
 }

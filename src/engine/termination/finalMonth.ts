@@ -1,4 +1,3 @@
-import type { BreakdownItem, ItemOf } from '../breakdown';
 import {
   countCalendarMonthsBetween,
   countDaysInMonth,
@@ -6,14 +5,17 @@ import {
   getMonth,
   getYear,
 } from '../calendar/isoDate';
-import type { DecimalString, TerminationInput } from '../input';
-import { createItem, getItemAmount } from '../items';
+import { createItem, type DraftItem, type DraftOf } from '../draftItems';
+import type { TerminationInput } from '../input';
+import { getItemAmount } from '../items';
 import {
   applyPercent,
   exceedsMoney,
+  parseConstant,
   parseMoney,
   parseOptionalMoney,
   toDecimalString,
+  type Money,
 } from '../money';
 import type { BalanceDays, ExtraPay } from '../operands';
 import { calculatePayForDays, DAYS_PER_MONTH } from '../remuneration';
@@ -22,10 +24,9 @@ import type { TerminationContext } from './context';
 
 const DANGER_PAY_PERCENT = 30;
 
-function createExtraPay(type: ExtraPay['type'], base: DecimalString, percent: number): ExtraPay {
-  const baseAmount = parseMoney(base);
-  const amount = toDecimalString(applyPercent(baseAmount, percent));
-  return { type, base: toDecimalString(baseAmount), percent, amount };
+function createExtraPay(type: ExtraPay['type'], base: Money, percent: number): ExtraPay {
+  const amount = toDecimalString(applyPercent(base, percent));
+  return { type, base: toDecimalString(base), percent, amount };
 }
 
 /** CLT arts. 192 and 193 §2: the larger of hazard pay and danger pay. */
@@ -34,10 +35,10 @@ export function calculateExtraPay(
   tables: TaxTables,
 ): ExtraPay | undefined {
   const hazardPay = input.hazardPercent
-    ? createExtraPay('hazard', tables.minimumWage, input.hazardPercent)
+    ? createExtraPay('hazard', parseConstant(tables.minimumWage), input.hazardPercent)
     : undefined;
   if (!input.hasDangerPay) return hazardPay;
-  const dangerPay = createExtraPay('danger', input.monthlySalary, DANGER_PAY_PERCENT);
+  const dangerPay = createExtraPay('danger', parseMoney(input.monthlySalary), DANGER_PAY_PERCENT);
   return exceedsMoney(getItemAmount(hazardPay), getItemAmount(dangerPay)) ? hazardPay : dangerPay;
 }
 
@@ -54,30 +55,30 @@ export function countBalanceDays(input: TerminationInput): BalanceDays {
 }
 
 /** CLT arts. 64 and 459. */
-function calculateSalaryBalance({ facts }: TerminationContext): ItemOf<'salaryBalance'> {
+function calculateSalaryBalance({ facts }: TerminationContext): DraftOf<'salaryBalance'> {
   const { salary } = facts.remuneration;
   const days = facts.balanceDays;
-  const amount = calculatePayForDays(salary, days.paidDays);
+  const amount = calculatePayForDays(parseMoney(salary), days.paidDays);
   return createItem('salaryBalance', 'earning', amount, { salary, days }, ['clt:64', 'clt:459']);
 }
 
 function calculateExtraPayBalance(
   extraPay: ExtraPay,
   days: BalanceDays,
-): ItemOf<'extraPayBalance'> {
-  const amount = calculatePayForDays(extraPay.amount, days.paidDays);
+): DraftOf<'extraPayBalance'> {
+  const amount = calculatePayForDays(getItemAmount(extraPay), days.paidDays);
   const legalRef = extraPay.type === 'hazard' ? 'clt:192' : 'clt:193';
   return createItem('extraPayBalance', 'earning', amount, { extraPay, days }, [legalRef]);
 }
 
 /** CLT art. 457. */
-function createFinalMonthExtras({ input }: TerminationContext): ItemOf<'finalMonthExtras'> {
+function createFinalMonthExtras({ input }: TerminationContext): DraftOf<'finalMonthExtras'> {
   const amount = parseOptionalMoney(input.finalMonthExtras);
   return createItem('finalMonthExtras', 'earning', amount, {}, ['clt:457']);
 }
 
 /** The pay for the final month, which is taxed as one income. */
-export function listFinalMonthItems(context: TerminationContext): BreakdownItem[] {
+export function listFinalMonthItems(context: TerminationContext): DraftItem[] {
   const { extraPay, balanceDays } = context.facts;
   return [
     calculateSalaryBalance(context),

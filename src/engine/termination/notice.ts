@@ -1,7 +1,7 @@
-import type { ItemOf } from '../breakdown';
+import { createItem, type DraftOf } from '../draftItems';
 import type { TerminationInput } from '../input';
-import { createItem } from '../items';
 import type { LegalReferenceId } from '../legalReferences';
+import { parseMoney } from '../money';
 import { calculateHalfPayForDays, calculatePayForDays } from '../remuneration';
 import type { TerminationContext } from './context';
 import { isNoticePaid, type ReasonRules } from './reasons';
@@ -47,8 +47,9 @@ export function countProjectedDays(rules: ReasonRules, paidNoticeDays: number): 
 export function calculateNoticePay({
   input,
   facts,
+  monthlyPay,
   rules,
-}: TerminationContext): ItemOf<'noticePay'> | undefined {
+}: TerminationContext): DraftOf<'noticePay'> | undefined {
   const { remuneration, completedYears, noticeDays, paidNoticeDays } = facts;
   if (paidNoticeDays === 0) return undefined;
   const isHalved = rules.notice === 'half';
@@ -58,7 +59,7 @@ export function calculateNoticePay({
   return createItem(
     'noticePay',
     'earning',
-    calculatePay(remuneration.total, paidNoticeDays),
+    calculatePay(monthlyPay, paidNoticeDays),
     {
       remuneration,
       mode: input.noticeMode,
@@ -78,7 +79,7 @@ export function calculateNoticeDeduction({
   input,
   facts,
   rules,
-}: TerminationContext): ItemOf<'noticeDeduction'> | undefined {
+}: TerminationContext): DraftOf<'noticeDeduction'> | undefined {
   if (rules.notice !== 'owed' || input.isNoticeDeducted === false) return undefined;
   const { salary } = facts.remuneration;
   const workedDays = countWorkedNoticeDays(input);
@@ -86,7 +87,7 @@ export function calculateNoticeDeduction({
   return createItem(
     'noticeDeduction',
     'deduction',
-    calculatePayForDays(salary, unservedDays),
+    calculatePayForDays(parseMoney(salary), unservedDays),
     { salary, workedDays, unservedDays },
     ['clt:487:2'],
   );

@@ -1,4 +1,3 @@
-import type { ItemOf } from '../breakdown';
 import {
   countCalendarMonthsBetween,
   countDaysInMonth,
@@ -9,15 +8,15 @@ import {
 } from '../calendar/isoDate';
 import { MINIMUM_DAYS_PER_MONTH } from '../calendar/serviceLength';
 import { calculateThirteenthSalary } from '../commonItems';
+import { createItem, type DraftOf } from '../draftItems';
 import type { IsoDate, TerminationInput } from '../input';
-import { createItem } from '../items';
 import { calculatePayForTwelfths } from '../remuneration';
 import type { TerminationContext } from './context';
 
 export interface ThirteenthItems {
   /** With `isThirteenthPaid`, this is the part that was paid before the termination. */
-  earned?: ItemOf<'thirteenthSalary'>;
-  onNotice?: ItemOf<'thirteenthOnNotice'>;
+  earned?: DraftOf<'thirteenthSalary'>;
+  onNotice?: DraftOf<'thirteenthOnNotice'>;
 }
 
 function getStartDate({ hireDate, endDate }: TerminationInput): IsoDate {
@@ -44,14 +43,14 @@ export function countThirteenthMonths(input: TerminationInput, lastDate: IsoDate
 
 /** CLT art. 487 §1. */
 function calculateThirteenthOnNotice(
-  { facts }: TerminationContext,
+  { facts, monthlyPay }: TerminationContext,
   offset: number,
-): ItemOf<'thirteenthOnNotice'> {
+): DraftOf<'thirteenthOnNotice'> {
   const { remuneration, projectedEnd, thirteenthMonthsOnNotice: count } = facts;
   return createItem(
     'thirteenthOnNotice',
     'earning',
-    calculatePayForTwelfths(remuneration.total, count),
+    calculatePayForTwelfths(monthlyPay, count),
     { remuneration, twelfths: { count, periodStartMonth: 1, offset }, projectedEnd },
     ['clt:487:1', 'law4090:1'],
   );

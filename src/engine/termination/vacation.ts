@@ -1,12 +1,11 @@
 import { monthsInYear } from 'date-fns/constants';
 
-import type { ItemOf } from '../breakdown';
 import { addYears, getMonth } from '../calendar/isoDate';
 import { calculateVacationThird } from '../commonItems';
-import type { DecimalString, IsoDate } from '../input';
-import { createItem, createItemSum, type OptionalItem } from '../items';
+import { createItem, type DraftOf, type OptionalItem } from '../draftItems';
+import type { IsoDate } from '../input';
 import type { LegalReferenceId } from '../legalReferences';
-import { parseMoney, prorateMoney, type Money } from '../money';
+import { prorateMoney, type Money } from '../money';
 import { calculatePayForDays, DAYS_PER_MONTH } from '../remuneration';
 import type { TerminationContext } from './context';
 
@@ -36,12 +35,12 @@ function listAbsenceLaws(entitledDays: number | undefined): LegalReferenceId[] {
 }
 
 /** `monthDayProduct` is the sum, over the months, of the days that each month's period earns. */
-function calculateProportionalPay(monthlyPay: DecimalString, monthDayProduct: number): Money {
-  return prorateMoney(parseMoney(monthlyPay), monthDayProduct, monthsInYear * DAYS_PER_MONTH);
+function calculateProportionalPay(monthlyPay: Money, monthDayProduct: number): Money {
+  return prorateMoney(monthlyPay, monthDayProduct, monthsInYear * DAYS_PER_MONTH);
 }
 
 /** CLT art. 146: completed periods are paid under every reason. */
-function calculateAccruedVacation(context: TerminationContext): ItemOf<'accruedVacation'> {
+function calculateAccruedVacation(context: TerminationContext): DraftOf<'accruedVacation'> {
   const { remuneration, completesVacationPeriod } = context.facts;
   const { accruedVacationPeriods: periodCount, usedVacationDays: usedDays = 0 } = context.input;
   const finalPeriodDays = completesVacationPeriod ? getEntitledDays(context) : undefined;
@@ -49,17 +48,17 @@ function calculateAccruedVacation(context: TerminationContext): ItemOf<'accruedV
   return createItem(
     'accruedVacation',
     'earning',
-    calculatePayForDays(remuneration.total, days),
+    calculatePayForDays(context.monthlyPay, days),
     { remuneration, periodCount, usedDays, finalPeriodDays, days },
     ['clt:146', ...listAbsenceLaws(finalPeriodDays)],
   );
 }
 
 /** CLT arts. 134 and 137: every period but the newest is past its deadline, so it is paid again. */
-function calculateOverdueVacation({
-  input,
-  facts,
-}: TerminationContext): ItemOf<'overdueVacation'> | undefined {
+function calculateOverdueVacation(
+  context: TerminationContext,
+): DraftOf<'overdueVacation'> | undefined {
+  const { input, facts } = context;
   const { remuneration, completesVacationPeriod } = facts;
   const periodCount = input.accruedVacationPeriods - (completesVacationPeriod ? 0 : 1);
   if (periodCount <= 0) return undefined;
@@ -68,7 +67,7 @@ function calculateOverdueVacation({
   return createItem(
     'overdueVacation',
     'earning',
-    calculatePayForDays(remuneration.total, days),
+    calculatePayForDays(context.monthlyPay, days),
     { remuneration, periodCount, usedDays, days },
     ['clt:134', 'clt:137'],
   );
@@ -77,7 +76,7 @@ function calculateOverdueVacation({
 /** CLT arts. 146 and 147; Súmula 261 TST. */
 function calculateProportionalVacation(
   context: TerminationContext,
-): ItemOf<'proportionalVacation'> {
+): DraftOf<'proportionalVacation'> {
   const { remuneration, vacationMonths: count } = context.facts;
   const entitledDays = getEntitledDays(context);
   const periodStart = getPeriodStart(context);
@@ -85,16 +84,19 @@ function calculateProportionalVacation(
   return createItem(
     'proportionalVacation',
     'earning',
-    calculateProportionalPay(remuneration.total, count * entitledDays),
+    calculateProportionalPay(context.monthlyPay, count * entitledDays),
     { remuneration, twelfths, periodStart, entitledDays },
     ['clt:146', 'clt:147', 'tstPrecedent:261', ...listAbsenceLaws(entitledDays)],
   );
 }
 
 /** CLT art. 487 §1. Absences do not reduce the months projected into the next period. */
-function calculateVacationOnNotice(context: TerminationContext): ItemOf<'vacationOnNotice'> {
+function calculateVacationOnNotice(
+  context: TerminationContext,
+): DraftOf<'vacationOnNotice'> | undefined {
   const { facts } = context;
   const { remuneration, projectedEnd, vacationMonths, vacationMonthsOnNotice: count } = facts;
+  if (count === 0) return undefined;
   const entitledDays = getEntitledDays(context);
   const monthsLeftInPeriod = facts.completesVacationPeriod ? 0 : monthsInYear - vacationMonths;
   const currentPeriodMonths = Math.min(count, monthsLeftInPeriod);
@@ -106,7 +108,7 @@ function calculateVacationOnNotice(context: TerminationContext): ItemOf<'vacatio
   return createItem(
     'vacationOnNotice',
     'earning',
-    calculateProportionalPay(remuneration.total, monthDayProduct),
+    calculateProportionalPay(context.monthlyPay, monthDayProduct),
     { remuneration, twelfths, projectedEnd, currentPeriodMonths, nextPeriodMonths, entitledDays },
     ['clt:487:1'],
   );
@@ -121,5 +123,5 @@ export function listVacationItems(context: TerminationContext): OptionalItem[] {
   if (context.rules.hasProportionalItems) {
     items.push(calculateProportionalVacation(context), calculateVacationOnNotice(context));
   }
-  return [...items, calculateVacationThird(createItemSum(items))];
+  return [...items, calculateVacationThird(items)];
 }

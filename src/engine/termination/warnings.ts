@@ -1,8 +1,8 @@
-import type { BreakdownItem, Warning } from '../breakdown';
+import type { Warning } from '../breakdown';
 import { countDaysBetween } from '../calendar/isoDate';
 import { listCommonWarnings } from '../commonWarnings';
-import { findItem, sumItems } from '../items';
-import { exceedsMoney, isZeroMoney, parseMoney, toDecimalString, type Money } from '../money';
+import { sumItems, type DraftItem } from '../draftItems';
+import { exceedsMoney, isZeroMoney, toDecimalString, type Money } from '../money';
 import type { TerminationContext } from './context';
 import { BASE_NOTICE_DAYS } from './notice';
 
@@ -21,20 +21,22 @@ function listContractWarnings({ input, rules }: TerminationContext): Warning[] {
 }
 
 /** CLT art. 477 §5: offsets are limited to one remuneration. */
-function listOffsetWarnings({ facts }: TerminationContext, deductions: BreakdownItem[]): Warning[] {
+function listOffsetWarnings(
+  { facts, monthlyPay }: TerminationContext,
+  deductions: DraftItem[],
+): Warning[] {
   const remuneration = facts.remuneration.total;
-  const offsets = sumItems([
-    findItem(deductions, 'otherDeductions'),
-    findItem(deductions, 'noticeDeduction'),
-  ]);
-  return exceedsMoney(offsets, parseMoney(remuneration))
+  const offsets = sumItems(
+    deductions.filter(({ id }) => id === 'otherDeductions' || id === 'noticeDeduction'),
+  );
+  return exceedsMoney(offsets, monthlyPay)
     ? [{ code: 'deductionsAboveRemuneration', remuneration }]
     : [];
 }
 
 export function listTerminationWarnings(
   context: TerminationContext,
-  uncappedDeductions: BreakdownItem[],
+  uncappedDeductions: DraftItem[],
   uncoveredAmount: Money,
 ): Warning[] {
   const { input, tables } = context;

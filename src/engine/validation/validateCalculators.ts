@@ -2,7 +2,6 @@ import { calculateNetSalary } from '../calculators/netSalary';
 import { calculateGrossThirteenth } from '../calculators/thirteenth';
 import { getYearEnd } from '../calendar/isoDate';
 import { TERMINATION_REASONS, type NetSalaryInput } from '../input';
-import { getItemAmount } from '../items';
 import {
   exceedsMoney,
   isZeroMoney,
@@ -116,8 +115,8 @@ function checkFirstInstallment(input: Partial<InputOf<'thirteenth'>>): Validatio
   const { monthlySalary, averageExtras, monthsWorked, firstInstallmentPaid } = input;
   if (!monthlySalary || !monthsWorked || !firstInstallmentPaid) return [];
   const thirteenth = calculateGrossThirteenth({ monthlySalary, averageExtras, monthsWorked });
-  if (!exceedsMoney(parseMoney(firstInstallmentPaid), getItemAmount(thirteenth))) return [];
-  const params = { maximum: thirteenth.amount };
+  if (!exceedsMoney(parseMoney(firstInstallmentPaid), thirteenth.amount)) return [];
+  const params = { maximum: toDecimalString(thirteenth.amount) };
   return [{ field: 'firstInstallmentPaid', code: 'firstInstallmentTooHigh', params }];
 }
 

@@ -68,8 +68,10 @@ function createEarliestDateCheck(
   code: 'dateBeforeTables' | 'hireDateTooEarly',
   minimum: IsoDate,
 ): ValueCheck {
-  return (value) =>
-    isIsoDate(value) && value < minimum ? { code, params: { minimum } } : checkDate(value);
+  return (value) => {
+    if (!isIsoDate(value)) return checkDate(value);
+    return value < minimum ? { code, params: { minimum } } : undefined;
+  };
 }
 
 export const checkTableDate = createEarliestDateCheck('dateBeforeTables', FIRST_TABLE_DATE);
