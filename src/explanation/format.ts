@@ -15,17 +15,23 @@ import {
 } from '../engine';
 import { i18n } from '../locales/i18n';
 import type { Language } from '../locales/languages';
+import { getTranslator } from './translator';
 
 const DATE_LOCALES = { 'pt-BR': ptBR, en: enUS };
 
 type MonthIndex = Parameters<typeof ptBR.localize.month>[0];
 
+function groupThousands(digits: string): string {
+  return digits.length > 3 ? `${groupThousands(digits.slice(0, -3))}.${digits.slice(-3)}` : digits;
+}
+
 /** `"1234.5"` becomes `R$ 1.234,50`. Fractions of a centavo are kept, and a negative starts with `−`. */
 export function formatMoney(amount: DecimalString): string {
-  const isNegative = amount.startsWith('-');
-  const [integerDigits = '', fractionDigits = ''] = amount.slice(isNegative ? 1 : 0).split('.');
-  const groupedDigits = integerDigits.replace(/\B(?=(\d{3})+$)/g, '.');
-  return `${isNegative ? '−' : ''}R$ ${groupedDigits},${fractionDigits.padEnd(2, '0')}`;
+  if (amount.startsWith('-')) return `−${formatMoney(amount.slice(1))}`;
+  const pointIndex = amount.indexOf('.');
+  if (pointIndex < 0) return formatMoney(`${amount}.00`);
+  const fractionDigits = amount.slice(pointIndex + 1).padEnd(2, '0');
+  return `R$ ${groupThousands(amount.slice(0, pointIndex))},${fractionDigits}`;
 }
 
 /** Keeps a line from breaking between "R$", "§" or "art." and its number. */
@@ -80,5 +86,5 @@ export function formatMonthAndYear(date: IsoDate, language: Language): string {
 /** `"2026.1"` becomes `Tabelas 2026, v1`. */
 export function formatTableVersion(version: string, language: Language): string {
   const [year = '', revision = ''] = version.split('.');
-  return i18n.t('tableVersion', { ns: 'resultNotices', lng: language, year, revision });
+  return getTranslator(language).resultNotices('tableVersion', { year, revision });
 }

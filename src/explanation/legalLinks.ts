@@ -7,7 +7,7 @@ const COURTS: Partial<Record<LegalActId, string>> = { tstPrecedent: 'TST', stjPr
 
 /** Brazilian law numbers its first nine articles and paragraphs with ordinals: 3º-A, but 10. */
 function formatProvisionNumber(number: string): string {
-  return number.replace(/^\d(?!\d)/, '$&º');
+  return parseInt(number, 10) < 10 ? `${number.charAt(0)}º${number.slice(1)}` : number;
 }
 
 function formatPart(part: string): string {

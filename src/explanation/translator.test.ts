@@ -31,3 +31,11 @@ test('plurals are right without Intl.PluralRules, as on Hermes', () => {
   expect(texts).toEqual(['0 meses', '1 mês', '2 meses']);
   pluralRules.mockRestore();
 });
+
+test('each call fills a text with its own values', () => {
+  const t = getTranslator('en');
+
+  const texts = ['01/02/2026', '$& {{date}}'].map((date) => t.nextSteps('until', { date }));
+
+  expect(texts).toEqual(['By 01/02/2026', 'By $& {{date}}']);
+});

@@ -18,25 +18,44 @@ type Namespace =
 /** One translate function per namespace, all in `language`. */
 export type Translator = { language: Language } & { [Name in Namespace]: TFunction<Name> };
 
+type Values = { count?: number } & Record<string, string | number | undefined>;
+
+/** A text split at its placeholders: literal parts at even indexes, placeholder names at odd ones. */
+type Template = string[];
+
+const PLACEHOLDER_PATTERN = /\{\{(\w+)\}\}/;
+
+function fillTemplate(template: Template, values: Values | undefined): string {
+  return template.reduce((text, part, index) => text + (index % 2 === 0 ? part : values?.[part]));
+}
+
 /**
- * A result has over a hundred texts, and i18next takes most of its time. Texts without values and
- * the counts of `units` repeat between results and hold no amount, so they are cached.
+ * A result has over a hundred texts, and `i18n.t` would take half of its time. i18next therefore
+ * chooses each text and plural form once, and only the placeholders are filled on every call.
  */
 function createTranslate<Name extends Namespace>(
   language: Language,
   namespace: Name,
 ): TFunction<Name> {
-  const translate = i18n.t as (key: string, options: object) => string;
-  const cache = new Map<string, string>();
-  const translateWithCache = (key: string, values?: { count?: number }): string => {
-    const options = { lng: language, ns: namespace, ...values };
-    if (values && namespace !== 'units') return translate(key, options);
-    const cacheKey = values ? `${key}:${values.count}` : key;
-    const text = cache.get(cacheKey) ?? translate(key, options);
-    cache.set(cacheKey, text);
-    return text;
-  };
-  return translateWithCache as TFunction<Name>;
+  const findText = i18n.t as (key: string, options: object) => string;
+  const templates = new Map<string, Template>();
+
+  function getTemplate(key: string, count: number | undefined): Template {
+    const cacheKey = count === undefined ? key : `${key}:${count}`;
+    let template = templates.get(cacheKey);
+    if (!template) {
+      const options = { lng: language, ns: namespace, count, skipInterpolation: true };
+      template = findText(key, options).split(PLACEHOLDER_PATTERN);
+      templates.set(cacheKey, template);
+    }
+    return template;
+  }
+
+  function translate(key: string, values?: Values): string {
+    return fillTemplate(getTemplate(key, values?.count), values);
+  }
+
+  return translate as TFunction<Name>;
 }
 
 function createTranslator(language: Language): Translator {
