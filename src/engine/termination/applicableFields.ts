@@ -2,7 +2,6 @@ import { isInDecember, isIsoDate } from '../calendar/isoDate';
 import {
   calculateServiceLength,
   countAnniversaries,
-  isWholeYearCount,
   type ServiceLength,
 } from '../calendar/serviceLength';
 import { TERMINATION_REASONS, type TerminationInput } from '../input';
@@ -32,17 +31,15 @@ const UNCONDITIONAL_FIELDS: readonly TerminationField[] = [
   'payrollLoan',
   'otherDeductions',
   'paymentDate',
+  // Some reasons ignore these two, but the other ways to leave and later end dates read them.
+  'unjustifiedAbsences',
+  'hasBirthdayWithdrawal',
 ];
 
 /** Undefined until both dates are valid and in order. */
 export function findServiceLength({ hireDate, endDate }: PartialInput): ServiceLength | undefined {
   const hasDates = isIsoDate(hireDate) && isIsoDate(endDate) && hireDate <= endDate;
   return hasDates ? calculateServiceLength(hireDate, endDate) : undefined;
-}
-
-function isPeriodCompletedOnEndDate(input: PartialInput): boolean {
-  const service = findServiceLength(input);
-  return service !== undefined && isWholeYearCount(service);
 }
 
 function hasDecemberEndDate({ endDate }: PartialInput): boolean {
@@ -66,9 +63,7 @@ export function getChoiceFieldFlags(input: PartialInput): FieldFlags {
     workedNoticeDays: isPaid
       ? isUnserved && !isNoticeForfeited(input, rules)
       : isOwed && input.isNoticeDeducted !== false,
-    unjustifiedAbsences: rules?.hasProportionalItems !== false || isPeriodCompletedOnEndDate(input),
     thirteenthAdvance: !(input.isThirteenthPaid && hasDecemberEndDate(input)),
-    hasBirthdayWithdrawal: rules?.withdrawalPercent !== 0,
   };
 }
 
@@ -83,7 +78,7 @@ function getDateFieldFlags(input: PartialInput): FieldFlags {
   };
 }
 
-/** The fields that can change the result. A form shows these, and submits defaults for the rest. */
+/** The fields that can change the result or the planning. A form shows these, and submits defaults for the rest. */
 export function getApplicableTerminationFields(input: PartialInput): ReadonlySet<TerminationField> {
   const flags = { ...getChoiceFieldFlags(input), ...getDateFieldFlags(input) };
   const conditionalFields = Object.keys(flags) as TerminationField[];

@@ -28,7 +28,7 @@ export const planning: Translation<typeof portuguese> = {
     },
     openResult: 'Opens the full calculation',
     assumptions:
-      'All three use the same contract and last day. Unemployment insurance assumes a first request, counts only this job, and stops if you are hired. With the birthday withdrawal, only the fine can be withdrawn. FGTS that you cannot withdraw is still yours, kept in the account.',
+      'All three use the same contract and last day. Unemployment insurance assumes a first request, counts only this job, and stops if you are hired. FGTS that you cannot withdraw is still yours, kept in the account.',
   },
   gains: {
     title: 'Dates that change the amount',

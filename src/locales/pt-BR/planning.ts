@@ -24,7 +24,7 @@ export const planning = {
     },
     openResult: 'Abre a conta completa',
     assumptions:
-      'As três contas usam o mesmo contrato e o mesmo último dia. O seguro-desemprego supõe um primeiro pedido, conta só este emprego e acaba se você for contratado. No saque-aniversário, só a multa pode ser sacada. O FGTS que você não saca continua seu, guardado na conta.',
+      'As três contas usam o mesmo contrato e o mesmo último dia. O seguro-desemprego supõe um primeiro pedido, conta só este emprego e acaba se você for contratado. O FGTS que você não saca continua seu, guardado na conta.',
   },
   gains: {
     title: 'Datas que mudam o valor',
