@@ -279,6 +279,18 @@ describe('next steps', () => {
     expect(getNextStep(input, 'fgts')?.description).toContain('não há saque agora');
   });
 
+  test('the unemployment request names its channels', () => {
+    expect(getNextStep(TERMINATION, 'unemployment')?.description).toMatch(
+      /Carteira de Trabalho Digital.*Se não conseguir.*Sine/,
+    );
+  });
+
+  test('the five-year reach of a claim cites its precedent', () => {
+    expect(getNextStep(TERMINATION, 'claim')?.legalLinks).toContainEqual(
+      expect.objectContaining({ label: expect.stringContaining('Súmula 308') }),
+    );
+  });
+
   test('a payment after the deadline is called late', () => {
     expect(
       getNextStep({ ...TERMINATION, paymentDate: '2026-06-26' }, 'payment')?.description,
@@ -313,6 +325,8 @@ test.each<[string, CalcInput]>([
   ['FGTS foi estimado', { ...TERMINATION, fgtsBalance: undefined }],
   ['até R$ 1.980,38', { ...NET_SALARY, familyAllowanceChildCount: 1 }],
   ['12 dos 18 meses', UNEMPLOYMENT],
+  ['a não ser pensão por morte ou auxílio-acidente', UNEMPLOYMENT],
+  ['Na folha de cada mês de férias', VACATION],
   ['limitado a 20 dias', { ...VACATION, sellTenDays: true }],
   ['não sobra valor', { ...THIRTEENTH, firstInstallmentPaid: '3000.00' }],
   ['são brutos', OVERTIME],

@@ -87,7 +87,7 @@ function createClaimStep({ deadlines }: TerminationBreakdown, t: Translator): Ne
     title: t.nextSteps('until', { date: formatDate(deadlines.claim) }),
     description: t.nextSteps('claim'),
     date: deadlines.claim,
-    legalLinks: createLegalLinks(['clt:11'], t),
+    legalLinks: createLegalLinks(['clt:11', 'tstPrecedent:308'], t),
   };
 }
 

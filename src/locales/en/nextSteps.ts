@@ -10,7 +10,7 @@ export const nextSteps: Translation<typeof portuguese> = {
   fgts: {
     title: 'FGTS',
     available:
-      'You may withdraw up to {{amount}}. Request it in the FGTS app once the employer reports that you left.',
+      'You may withdraw up to {{amount}}. Request it in the FGTS app once it shows the amount as released.',
     birthday:
       'With the birthday withdrawal, you get only the fine: up to {{amount}}. Request it in the FGTS app.',
     unknownAmount:
@@ -22,7 +22,7 @@ export const nextSteps: Translation<typeof portuguese> = {
     title: 'Unemployment insurance',
     newJob: 'Because you already have a new job, you cannot receive it.',
     window:
-      'You may be eligible. Request it from {{start}} to {{end}}, in the Carteira de Trabalho Digital app or at a Sine office.',
+      'You may be eligible. Request it from {{start}} to {{end}}, in the Carteira de Trabalho Digital app. If you cannot, go to a Sine office.',
   },
   documents: {
     title: 'What to bring',

@@ -54,13 +54,13 @@ export const resultNotices: Translation<typeof portuguese> = {
     consecutiveMonths:
       'To be eligible, you must have been paid in each of the {{qualifyingMonths}} months before the dismissal.',
     noOtherIncome:
-      'You must have no other income that supports your family, and no retirement pension.',
+      'You must have no other income that supports your family, and no retirement pension or other monthly INSS benefit, except a survivor pension or the accident allowance (auxílio-acidente).',
     requestWindow: 'The request must be made from day 7 to day 120 after the dismissal.',
     wholeReal:
       'When paid, the installment is rounded up to a whole real (Lei 7.998/1990, art. 4, § 4).',
     vacationDaysLimited: 'Because you sell 10 days, your time off is limited to {{days}}.',
     vacationTaxedAlone:
-      'Deductions are calculated on the vacation alone. At month end, the employer recalculates INSS with the salary for the days worked.',
+      'Deductions are calculated on the vacation alone. In the payroll of each month of the vacation, INSS is calculated together with the salary for the days worked, so the deduction can change.',
     noSecondInstallment:
       'After the deductions and the first installment, nothing is left for the second.',
     noOvertime: 'No overtime hours were entered.',

@@ -7,7 +7,7 @@ export const nextSteps = {
   fgts: {
     title: 'FGTS',
     available:
-      'Você pode sacar até {{amount}}. Peça no app FGTS, depois que a empresa informar a sua saída.',
+      'Você pode sacar até {{amount}}. Peça no app FGTS, quando o valor aparecer liberado.',
     birthday: 'Com o saque-aniversário, você saca só a multa: até {{amount}}. Peça no app FGTS.',
     unknownAmount: 'Você pode sacar o que a empresa depositou. Veja o valor e peça no app FGTS.',
     unavailable: 'No seu caso não há saque agora. O saldo continua seu e fica rendendo na conta.',
@@ -16,7 +16,7 @@ export const nextSteps = {
     title: 'Seguro-desemprego',
     newJob: 'Como você já tem outro emprego, não pode receber o seguro.',
     window:
-      'Você pode ter direito. Peça de {{start}} a {{end}}, no app Carteira de Trabalho Digital ou em um posto do Sine.',
+      'Você pode ter direito. Peça de {{start}} a {{end}}, no app Carteira de Trabalho Digital. Se não conseguir, vá a um posto do Sine.',
   },
   documents: {
     title: 'O que levar',

@@ -51,13 +51,13 @@ export const resultNotices = {
     consecutiveMonths:
       'Para ter direito, você precisa ter recebido salário em cada um dos {{qualifyingMonths}} meses antes da dispensa.',
     noOtherIncome:
-      'Você não pode ter outra renda que sustente a família, nem receber aposentadoria.',
+      'Você não pode ter outra renda que sustente a família, nem receber aposentadoria ou outro benefício mensal do INSS, a não ser pensão por morte ou auxílio-acidente.',
     requestWindow: 'O pedido deve ser feito do 7º ao 120º dia depois da dispensa.',
     wholeReal:
       'No pagamento, a parcela é arredondada para cima, sem centavos (Lei 7.998/1990, art. 4º, § 4º).',
     vacationDaysLimited: 'Como você vende 10 dias, o descanso ficou limitado a {{days}}.',
     vacationTaxedAlone:
-      'Calculamos os descontos só sobre as férias. No fim do mês, a empresa recalcula o INSS somando o salário dos dias trabalhados.',
+      'Calculamos os descontos só sobre as férias. Na folha de cada mês de férias, o INSS é calculado junto com o salário dos dias trabalhados, então o desconto pode mudar.',
     noSecondInstallment:
       'Depois dos descontos e da primeira parcela, não sobra valor para a segunda.',
     noOvertime: 'Nenhuma hora extra foi informada.',
