@@ -5,7 +5,7 @@ import type { LegalReferenceId } from './legalReferences';
 import type { BalanceDays, ExtraPay, ItemOperands, Remuneration } from './operands';
 
 /** Why a termination deduction is less than its formula: nothing more was left to deduct from. */
-export interface DeductionCap {
+interface DeductionCap {
   uncappedAmount: DecimalString;
   earnings: DecimalString;
   earlierDeductions: DecimalString;

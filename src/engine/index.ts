@@ -9,7 +9,7 @@ export {
   getYear,
   isIsoDate,
 } from './calendar/isoDate';
-export { countMonthDays, type MonthDays } from './calendar/monthDays';
+export { countMonthDays } from './calendar/monthDays';
 export { calculateServiceLength, type ServiceLength } from './calendar/serviceLength';
 export * from './calendar/workweek';
 export * from './input';
@@ -55,11 +55,7 @@ export {
 export { BASE_NOTICE_DAYS, NOTICE_DAYS_PER_YEAR } from './termination/notice';
 export { getEffectiveReason, REASON_RULES, type ReasonRules } from './termination/reasons';
 export { FULL_VACATION_DAYS } from './termination/vacation';
-export {
-  listAccruedVacationPeriods,
-  type AccruedVacationPeriods,
-  type VacationPeriod,
-} from './termination/vacationPeriods';
+export { listAccruedVacationPeriods } from './termination/vacationPeriods';
 export * from './validation/ranges';
 export { validateInput } from './validation/validateInput';
 export type * from './validation/validationError';

@@ -83,7 +83,7 @@ export interface IncomeTaxCalculation {
   tableVersion: string;
 }
 
-export interface OvertimeOperands {
+interface OvertimeOperands {
   salary: DecimalString;
   monthlyHours: number;
   /** What an overtime hour is worth in normal hours, such as `"1.5"`. */
@@ -93,7 +93,7 @@ export interface OvertimeOperands {
   totalMinutes?: number;
 }
 
-export type UnemploymentEligibility =
+type UnemploymentEligibility =
   | { status: 'eligibleReason'; reason: TerminationReason }
   | { status: 'ineligibleReason'; reason: TerminationReason }
   | { status: 'tooFewMonths'; monthsWorked: number; requiredMonths: number; requestNumber: number };

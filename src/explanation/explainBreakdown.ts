@@ -9,7 +9,7 @@ import { listNotes } from './notes';
 import { getTranslator } from './translator';
 import { explainWarning } from './warnings';
 
-export interface ExplainOptions {
+interface ExplainOptions {
   /** The input that `breakdown` was calculated from. */
   input: CalcInput;
   language: Language;

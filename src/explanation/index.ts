@@ -1,6 +1,6 @@
 export type * from './calcResult';
 export type { Calculation } from './calculation';
-export { explainBreakdown, type ExplainOptions } from './explainBreakdown';
+export { explainBreakdown } from './explainBreakdown';
 export { explainValidationError } from './explainValidationError';
 export {
   bindSymbols,
@@ -17,8 +17,4 @@ export {
   formatItemAmount,
 } from './formatItemAmount';
 export { getItemLabel } from './items/explainItem';
-export {
-  listOfficialSources,
-  type OfficialSource,
-  type OfficialSourceGroup,
-} from './officialSources';
+export { listOfficialSources } from './officialSources';

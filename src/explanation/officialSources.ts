@@ -5,11 +5,11 @@ import { formatDate, formatMoney } from './format';
 import { getSourceLink, type SourceId } from './sourceLinks';
 import { getTranslator, type Translator } from './translator';
 
-export interface OfficialSource extends LegalLink {
+interface OfficialSource extends LegalLink {
   description: string;
 }
 
-export interface OfficialSourceGroup {
+interface OfficialSourceGroup {
   id: 'labor' | 'taxes' | 'tables' | 'courts';
   title: string;
   sources: OfficialSource[];

@@ -7,7 +7,7 @@ import { listNationalHolidays } from './holidays';
 import { countDaysInMonth, createIsoDate } from './isoDate';
 import { getWeeklyRestDayCount } from './workweek';
 
-export interface MonthDays {
+interface MonthDays {
   workingDays: number;
   /** Weekly rest days and national holidays. */
   restDays: number;

@@ -1,6 +1,6 @@
 import type { IsoDate } from '../input';
 
-export interface MonthlyHoursChoice {
+interface MonthlyHoursChoice {
   weeklyHours: number;
   monthlyHours: number;
 }

@@ -26,7 +26,7 @@ const VACATION_GAIN_TYPES: readonly GainType[] = [
   'overdueVacation',
 ];
 
-export interface Gain {
+interface Gain {
   type: GainType;
   /** Before tax. A vacation gain includes its third. */
   amount: DecimalString;

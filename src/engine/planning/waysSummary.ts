@@ -10,7 +10,7 @@ import {
 } from '../money';
 import type { WayToLeave } from './compareWaysToLeave';
 
-export interface WaysSummary {
+interface WaysSummary {
   /** The dismissal's total less the agreement's. */
   agreementLoss: DecimalString;
   largestTotal: DecimalString;

@@ -1,6 +1,6 @@
 import type { DecimalString, IsoDate } from '../input';
 
-export interface TableSource {
+interface TableSource {
   /** The act that set the figures, as it is cited. */
   label: string;
   url: string;

@@ -8,7 +8,7 @@ import {
   type Money,
 } from '../money';
 
-export interface CappedDeductions {
+interface CappedDeductions {
   items: DraftItem[];
   /** The part of the deductions that the earnings could not cover. */
   uncoveredAmount: Money;

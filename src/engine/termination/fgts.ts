@@ -12,14 +12,14 @@ import type { TerminationContext } from './context';
 const DEPOSIT_PERCENT = 8;
 
 /** The termination pay on which a deposit is due. */
-export interface DepositBases {
+interface DepositBases {
   finalMonth: Money;
   notice: Money;
   /** Less its advance, whose deposit was made when the advance was paid. */
   thirteenth: Money;
 }
 
-export interface FgtsItems {
+interface FgtsItems {
   fine: DraftOf<'fgtsFine'>;
   infoItems: OptionalItem[];
 }

@@ -8,12 +8,12 @@ import type { IsoDate } from '../input';
 
 export const MAXIMUM_ACCRUED_PERIODS = 2;
 
-export interface VacationPeriod {
+interface VacationPeriod {
   startDate: IsoDate;
   endDate: IsoDate;
 }
 
-export interface AccruedVacationPeriods {
+interface AccruedVacationPeriods {
   /** The newest periods completed before the end date, at most two, newest first. */
   periods: VacationPeriod[];
   /** The engine adds such a period, so `accruedVacationPeriods` must not count it. */

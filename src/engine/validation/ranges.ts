@@ -1,7 +1,7 @@
 import type { DecimalString, IsoDate } from '../input';
 import { MAXIMUM_ACCRUED_PERIODS } from '../termination/vacationPeriods';
 
-export interface IntegerRange {
+interface IntegerRange {
   minimum: number;
   maximum: number;
 }
