@@ -15,6 +15,8 @@ function createPhoneProject(platform) {
 module.exports = {
   // With an empty cache, the first screen test of a worker also compiles React Native.
   testTimeout: 180_000,
+  // A worker grows past 1 GB, and freeing that can outlast the 500 ms that Jest allows for its exit.
+  workerIdleMemoryLimit: '400MB',
   projects: [
     {
       displayName: 'node',
