@@ -5,7 +5,11 @@ function createPhoneProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/{src,test,dev}/**/*.test.tsx'],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/test/setup/phone.ts', '<rootDir>/test/setup/drawerWarning.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/setup/phone.ts',
+      '<rootDir>/test/setup/drawerWarning.ts',
+      '<rootDir>/test/setup/listTimerWarning.ts',
+    ],
     transformIgnorePatterns: [
       '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@gorhom|standard-navigation))',
     ],

@@ -48,7 +48,7 @@ const TEXT_FIELDS = [...MONEY_FIELDS, ...DATE_FIELDS, ...INTEGER_FIELDS, ...HOUR
 
 export type MoneyFieldName = (typeof MONEY_FIELDS | typeof SALARY_FIELDS)[number];
 export type DateFieldName = (typeof DATE_FIELDS)[number];
-export type IntegerFieldName = (typeof INTEGER_FIELDS)[number];
+type IntegerFieldName = (typeof INTEGER_FIELDS)[number];
 export type HoursFieldName = (typeof HOURS_FIELDS)[number];
 export type TextFieldName = MoneyFieldName | DateFieldName | IntegerFieldName | HoursFieldName;
 export type CountFieldName = 'dependents' | 'familyAllowanceChildCount' | 'accruedVacationPeriods';

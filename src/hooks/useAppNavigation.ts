@@ -6,7 +6,7 @@ import {
 
 import type { StackParams } from '../constants/routes';
 
-export type AppNavigation = NavigationProp<StackParams> & StackActionHelpers<StackParams>;
+type AppNavigation = NavigationProp<StackParams> & StackActionHelpers<StackParams>;
 
 export function useAppNavigation(): AppNavigation {
   return useNavigation<AppNavigation>();

@@ -136,6 +136,17 @@ describe('a termination result', () => {
     expect(getField('Saldo do FGTS')).toHaveDisplayValue('R$ 6.000,00');
   });
 
+  it('is calculated again from an edited salary', async () => {
+    await calculateTermination();
+    await pressButton('Alterar os dados');
+    await pasteInField('Salário bruto', '4000');
+
+    await pressButton('Calcular');
+
+    // 15 days of 30.
+    expect(getItemRow('Saldo de salário')).toHaveTextContent(/\+ R\$ 2\.000,00/);
+  });
+
   it('leads to the unemployment form, prefilled', async () => {
     await calculateTermination();
     await pressButton('Calcular parcelas');

@@ -66,6 +66,16 @@ test('acceptance check 8: a saved entry survives a relaunch and is deleted on co
 });
 
 describe('saving', () => {
+  test('treats a second calculation of the same inputs as a new one', async () => {
+    await openSaveDialog();
+    await confirmSave();
+    await pressButton('Alterar os dados');
+
+    await pressButton('Calcular');
+
+    expect(screen.getByRole('button', { name: 'Salvar' })).toBeVisible();
+  });
+
   test('uses the typed label and leads to History', async () => {
     await openSaveDialog();
     await typeLabel('  Padaria ');
@@ -140,6 +150,25 @@ describe('the list', () => {
 
     expect(screen.getByText('Seguro da Conceição')).toBeVisible();
     expect(screen.queryByText(TERMINATION_LABEL)).toBeNull();
+  });
+
+  test('has a button to clear the search only while there is a query', async () => {
+    await openHistory(FORMAT_ONE_RECORDS);
+    await typeQuery('padaria');
+
+    await pressButton('Limpar busca');
+
+    expect(screen.getByText(TERMINATION_LABEL)).toBeVisible();
+    expect(screen.queryByRole('button', { name: /busca/i })).toBeNull();
+  });
+
+  test('opens the entry that a search has moved to the first card', async () => {
+    await openHistory(FORMAT_ONE_RECORDS);
+    await typeQuery('extras');
+
+    await openEntry('Extras de maio');
+
+    expect(await screen.findByRole('heading', { name: 'R$ 180,00' })).toBeVisible();
   });
 
   test('offers the whole list when nothing matches', async () => {

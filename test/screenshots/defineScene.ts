@@ -16,8 +16,20 @@ type Viewport = typeof PHONE;
 /** Brings the app from a blank page to the state to capture. `i18n.t` speaks `language`. */
 type OpenScene = (page: Page, language: Language) => Promise<void>;
 
-async function captureViewport(page: Page, viewport: Viewport, path: string) {
+/** Reopens what a change of the window size dismisses or misplaces, such as a menu. */
+type RestoreScene = (page: Page) => Promise<void>;
+
+async function captureViewport(
+  page: Page,
+  viewport: Viewport,
+  path: string,
+  restoreScene?: RestoreScene,
+) {
   await page.setViewportSize(viewport);
+  if (restoreScene) {
+    await page.waitForTimeout(ANIMATION_DURATION_MS);
+    await restoreScene(page);
+  }
   // A phone has no hover state.
   await page.mouse.move(0, 0);
   await page.waitForTimeout(ANIMATION_DURATION_MS);
@@ -27,11 +39,16 @@ async function captureViewport(page: Page, viewport: Viewport, path: string) {
 }
 
 /** Makes the viewport tall enough for everything that scrolls. */
-async function captureFullLength(page: Page, viewport: Viewport, path: string) {
+async function captureFullLength(
+  page: Page,
+  viewport: Viewport,
+  path: string,
+  restoreScene?: RestoreScene,
+) {
   await page.setViewportSize(viewport);
   await page.waitForTimeout(ANIMATION_DURATION_MS);
   const height = viewport.height + (await measureScrollOverflow(page));
-  await captureViewport(page, { ...viewport, height }, path);
+  await captureViewport(page, { ...viewport, height }, path, restoreScene);
 }
 
 /**
@@ -39,7 +56,7 @@ async function captureFullLength(page: Page, viewport: Viewport, path: string) {
  * phone sizes, at full length, on a tablet, and with 200% text. It fails on clipped text and
  * on a word that breaks between lines.
  */
-export function defineScene(name: string, openScene: OpenScene) {
+export function defineScene(name: string, openScene: OpenScene, restoreScene?: RestoreScene) {
   for (const language of LANGUAGES) {
     test.describe(language, () => {
       test.use({ locale: language });
@@ -49,11 +66,21 @@ export function defineScene(name: string, openScene: OpenScene) {
         await openScene(page, language);
         for (const colorScheme of ['dark', 'light'] as const) {
           await page.emulateMedia({ colorScheme });
-          await captureViewport(page, PHONE, `${language}/390-${colorScheme}/${name}`);
-          await captureViewport(page, SMALL_PHONE, `${language}/320-${colorScheme}/${name}`);
+          await captureViewport(
+            page,
+            PHONE,
+            `${language}/390-${colorScheme}/${name}`,
+            restoreScene,
+          );
+          await captureViewport(
+            page,
+            SMALL_PHONE,
+            `${language}/320-${colorScheme}/${name}`,
+            restoreScene,
+          );
         }
-        await captureFullLength(page, PHONE, `${language}/full-length/${name}`);
-        await captureViewport(page, TABLET, `${language}/tablet/${name}`);
+        await captureFullLength(page, PHONE, `${language}/full-length/${name}`, restoreScene);
+        await captureViewport(page, TABLET, `${language}/tablet/${name}`, restoreScene);
       });
 
       test(`${name} with large text`, async ({ page }) => {

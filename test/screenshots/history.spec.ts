@@ -5,7 +5,7 @@ import { getSummaryKey } from '../../src/services/storage/historyKeys';
 import { serializeRecord } from '../../src/services/storage/storedRecord';
 import { grantPro } from '../e2e/billing';
 import { calculateSample } from '../e2e/calculators';
-import { openHistoryTab, openProHistory } from '../e2e/history';
+import { dragEntryLeft, openHistoryTab, openProHistory } from '../e2e/history';
 import { openPreview } from '../e2e/preview';
 import { seedStorage } from '../e2e/storage';
 import { createSummaryRecords, FORMAT_ONE_RECORDS } from '../support/historyRecords';
@@ -22,11 +22,11 @@ const LONG_ENTRY = {
   updatedAt: '2026-06-16T14:00:00.000Z',
 };
 
-async function openMenu(page: Page) {
-  await openProHistory(page, FORMAT_ONE_RECORDS);
-  await page
-    .getByRole('button', { name: i18n.t('history:options', { label: ENTRY_LABEL }) })
-    .click();
+const LONG_ENTRY_RECORDS = { [getSummaryKey(LONG_ENTRY.id)]: serializeRecord(LONG_ENTRY) };
+
+async function openMenu(page: Page, label: string) {
+  await page.getByRole('button', { name: i18n.t('history:options', { label }) }).click();
+  await page.getByRole('menuitem').first().waitFor();
 }
 
 async function openSaveDialog(page: Page) {
@@ -60,7 +60,7 @@ defineScene('history-no-match', async (page) => {
 defineScene('history-long-and-corrupt', (page) =>
   openProHistory(page, {
     [getSummaryKey('corrupt')]: '{',
-    [getSummaryKey(LONG_ENTRY.id)]: serializeRecord(LONG_ENTRY),
+    ...LONG_ENTRY_RECORDS,
   }),
 );
 
@@ -73,6 +73,36 @@ defineScene('history-delete-corrupt', async (page) => {
   await page
     .getByRole('button', { name: i18n.t('history:deleteUnreadable.action', { count: 2 }) })
     .click();
+});
+
+defineScene(
+  'history-menu',
+  async (page) => {
+    await openProHistory(page, LONG_ENTRY_RECORDS);
+    await openMenu(page, LONG_ENTRY.label);
+  },
+  async (page) => {
+    await page.mouse.click(1, 1);
+    await page.getByRole('menuitem').first().waitFor({ state: 'hidden' });
+    await openMenu(page, LONG_ENTRY.label);
+  },
+);
+
+defineScene('history-swipe', async (page) => {
+  await openProHistory(page, FORMAT_ONE_RECORDS);
+  await dragEntryLeft(page, ENTRY_LABEL);
+});
+
+defineScene('history-loading', async (page) => {
+  // AsyncStorage resolves its promise with the value, so a pending value keeps the read pending.
+  await page.addInitScript((pendingKey) => {
+    const { getItem } = Storage.prototype;
+    Storage.prototype.getItem = function (key) {
+      return key === pendingKey ? (new Promise(() => {}) as never) : getItem.call(this, key);
+    };
+  }, getSummaryKey(LONG_ENTRY.id));
+  await openProHistory(page, LONG_ENTRY_RECORDS);
+  await page.getByRole('progressbar', { name: i18n.t('history:loading') }).waitFor();
 });
 
 defineScene('history-failed', async (page) => {
@@ -99,7 +129,8 @@ defineScene('crash', async (page) => {
 
 for (const action of ['rename', 'delete'] as const) {
   defineScene(`history-${action}`, async (page) => {
-    await openMenu(page);
+    await openProHistory(page, FORMAT_ONE_RECORDS);
+    await openMenu(page, ENTRY_LABEL);
     await page.getByRole('menuitem', { name: i18n.t(`history:${action}.action`) }).click();
   });
 }

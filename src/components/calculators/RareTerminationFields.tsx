@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { HAZARD_PERCENTS, type TerminationField } from '../../engine';
 import type { FormValues } from '../../forms/formValues';
-import { useApplicableFields } from '../../hooks/useApplicableFields';
 import { useFormSelector } from '../../hooks/useFormSelector';
 import { CheckboxField } from '../forms/CheckboxField';
 import { CountField } from '../forms/CountField';
@@ -33,10 +32,13 @@ const RARE_FIELDS = [
   'hasBirthdayWithdrawal',
 ] as const satisfies readonly (TerminationField & keyof FormValues)[];
 
+interface RareFieldsProps {
+  isApplicable: (name: TerminationField) => boolean;
+}
+
 /** The fields that most workers leave blank, collapsed under a count of those that are filled. */
-export function RareTerminationFields(): ReactElement {
+export function RareTerminationFields({ isApplicable }: RareFieldsProps): ReactElement {
   const { t } = useTranslation('forms');
-  const isApplicable = useApplicableFields();
   const filledFields = useFormSelector((values) => RARE_FIELDS.filter((name) => values[name]));
   const filledCount = filledFields.filter(isApplicable).length;
   const [isExpanded, setIsExpanded] = useState(false);
@@ -48,14 +50,13 @@ export function RareTerminationFields(): ReactElement {
         isExpanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
       />
-      {isExpanded && <RareFieldGroups />}
+      {isExpanded && <RareFieldGroups isApplicable={isApplicable} />}
     </>
   );
 }
 
-function RareFieldGroups(): ReactElement {
+function RareFieldGroups({ isApplicable }: RareFieldsProps): ReactElement {
   const { t } = useTranslation('forms');
-  const isApplicable = useApplicableFields();
   const hasVacationFields = isApplicable('usedVacationDays') || isApplicable('unjustifiedAbsences');
   const hazardChoices = HAZARD_PERCENTS.map((value) => ({
     value,

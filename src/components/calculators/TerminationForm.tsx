@@ -50,7 +50,7 @@ export function TerminationForm(): ReactElement {
         />
         <CountField name="dependents" hint={t('hints.dependents')} />
       </FieldGroup>
-      <RareTerminationFields />
+      <RareTerminationFields isApplicable={isApplicable} />
     </>
   );
 }

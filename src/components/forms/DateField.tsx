@@ -29,10 +29,10 @@ export function DateField(props: FieldProps<DateFieldName>): ReactElement {
     [name, setValue],
   );
 
-  function openPicker(): void {
+  const openPicker = useCallback(() => {
     Keyboard.dismiss();
     setPickerDate(parseDateText(getValues(name)) ?? currentDate);
-  }
+  }, [name, getValues, currentDate]);
 
   return (
     <>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Palette } from '../../constants/palette';
@@ -19,7 +19,7 @@ interface FloatingLabelProps {
 }
 
 /** The label on the outline of an input. Screen readers get it from the input's `aria-label`. */
-export function FloatingLabel({
+export const FloatingLabel = memo(function FloatingLabel({
   text,
   color = 'secondaryText',
   background = 'background',
@@ -32,7 +32,7 @@ export function FloatingLabel({
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   label: {

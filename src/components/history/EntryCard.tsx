@@ -1,4 +1,4 @@
-import { memo, useState, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
@@ -28,6 +28,10 @@ export const EntryCard = memo(function EntryCard({
 }: EntryCardProps): ReactElement {
   const { t } = useTranslation('history');
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const accessibilityActions = useMemo(
+    () => EDIT_ACTION_TYPES.map((name) => ({ name, label: t(`${name}.action`) })),
+    [t],
+  );
   const requestAction = (type: EntryAction['type']): void => onAction({ type, entry });
 
   return (
@@ -37,10 +41,7 @@ export const EntryCard = memo(function EntryCard({
           <TouchableRipple
             role="button"
             disabled={isSwiping}
-            accessibilityActions={EDIT_ACTION_TYPES.map((name) => ({
-              name,
-              label: t(`${name}.action`),
-            }))}
+            accessibilityActions={accessibilityActions}
             onAccessibilityAction={({ nativeEvent }) =>
               requestAction(
                 EDIT_ACTION_TYPES.find((type) => type === nativeEvent.actionName) ?? 'open',

@@ -10,6 +10,7 @@ import { useLanguage } from '../../hooks/useLanguage';
 import { useOpenEntry } from '../../hooks/useOpenEntry';
 import type { HistoryEntry } from '../../services/storage/historyStorage';
 import { ContentColumn } from '../layouts/ContentColumn';
+import { DeferredUpdate } from '../layouts/DeferredUpdate';
 import { SectionTitle } from '../layouts/SectionTitle';
 import { DeleteEntryDialog } from './DeleteEntryDialog';
 import { type EntryAction, EntryCard } from './EntryCard';
@@ -40,6 +41,7 @@ export function EntryList({ entries, query }: EntryListProps): ReactElement {
   const closeDialog = (): void => setDialog(null);
 
   const { height } = useWindowDimensions();
+  const firstScreenRowCount = Math.ceil((height - BARS_HEIGHT) / MIN_ROW_HEIGHT);
   const list = useRef<FlatList>(null);
 
   useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
@@ -55,22 +57,25 @@ export function EntryList({ entries, query }: EntryListProps): ReactElement {
       <FlatList
         ref={list}
         data={entries}
+        // By index, so that a search updates the mounted cards instead of replacing them.
         keyExtractor={(_entry, index) => String(index)}
-        initialNumToRender={Math.ceil((height - BARS_HEIGHT) / MIN_ROW_HEIGHT)}
+        initialNumToRender={firstScreenRowCount}
         maxToRenderPerBatch={BATCH_ROW_COUNT}
         windowSize={RENDER_WINDOW_SIZE}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         ListHeaderComponent={UnreadableEntriesNotice}
         renderItem={({ item, index }) => (
-          <ContentColumn style={styles.cell}>
-            {isFirstOfMonth(item, entries[index - 1]) && (
-              <SectionTitle>
-                {formatMonthAndYear(toLocalIsoDate(new Date(item.createdAt)), language)}
-              </SectionTitle>
-            )}
-            <EntryCard entry={item} onAction={runAction} />
-          </ContentColumn>
+          <DeferredUpdate isUrgent={index < firstScreenRowCount}>
+            <ContentColumn style={styles.cell}>
+              {isFirstOfMonth(item, entries[index - 1]) && (
+                <SectionTitle>
+                  {formatMonthAndYear(toLocalIsoDate(new Date(item.createdAt)), language)}
+                </SectionTitle>
+              )}
+              <EntryCard entry={item} onAction={runAction} />
+            </ContentColumn>
+          </DeferredUpdate>
         )}
       />
       {dialog?.type === 'rename' && (

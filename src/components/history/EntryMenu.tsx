@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Menu } from 'react-native-paper';
 
 import { MIN_TOUCH_SIZE, RADIUS } from '../../constants/spacing';
+import { useAppTheme } from '../../hooks/useAppTheme';
 
 interface EntryMenuProps {
   onRename: () => void;
@@ -14,6 +15,7 @@ interface EntryMenuProps {
 /** Open while it is mounted, over the button that is centered in its parent. */
 export function EntryMenu({ onRename, onDelete, onDismiss }: EntryMenuProps): ReactElement {
   const { t } = useTranslation(['history', 'common']);
+  const { colors } = useAppTheme();
 
   function closeAndRun(action: () => void): void {
     onDismiss();
@@ -25,7 +27,7 @@ export function EntryMenu({ onRename, onDelete, onDismiss }: EntryMenuProps): Re
       <Menu
         visible
         anchor={<View style={styles.anchor} />}
-        contentStyle={styles.menu}
+        contentStyle={[styles.menu, { borderColor: colors.divider }]}
         overlayAccessibilityLabel={t('common:close')}
         onDismiss={onDismiss}
       >
@@ -47,5 +49,6 @@ export function EntryMenu({ onRename, onDelete, onDismiss }: EntryMenuProps): Re
 const styles = StyleSheet.create({
   position: { ...StyleSheet.absoluteFill, justifyContent: 'center' },
   anchor: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },
-  menu: { borderRadius: RADIUS.card },
+  // In the dark theme, a shadow alone does not separate the menu from the cards.
+  menu: { borderWidth: 1, borderRadius: RADIUS.card },
 });

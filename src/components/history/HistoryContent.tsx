@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { useStore } from 'zustand';
 
+import { SPACING } from '../../constants/spacing';
 import { useStores } from '../../contexts/AppContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { ActionButton } from '../layouts/ActionButton';
+import { AppText } from '../layouts/AppText';
 import { StateMessage } from '../layouts/StateMessage';
 import { PreloadedContent } from '../navigation/PreloadedContent';
 import { SearchableEntries } from './SearchableEntries';
@@ -19,7 +21,14 @@ export function HistoryContent(): ReactElement {
   const { status, entries, loadEntries } = useStore(useStores().history);
 
   if (status === 'loading') {
-    return <ActivityIndicator size="large" aria-label={t('loading')} style={styles.spinner} />;
+    return (
+      <View style={styles.loading}>
+        <ActivityIndicator size="large" aria-label={t('loading')} />
+        <AppText aria-hidden variant="bodyLarge" color="secondaryText" style={styles.loadingText}>
+          {t('loading')}
+        </AppText>
+      </View>
+    );
   }
   if (status === 'failed') {
     return (
@@ -58,5 +67,6 @@ export function HistoryContent(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  spinner: { flex: 1 },
+  loading: { flex: 1, justifyContent: 'center', gap: SPACING.lg, padding: SPACING.xl },
+  loadingText: { textAlign: 'center' },
 });

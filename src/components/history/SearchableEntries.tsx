@@ -15,7 +15,7 @@ export function SearchableEntries({ entries }: { entries: HistoryEntry[] }): Rea
   const { t } = useTranslation('history');
   const [query, setQuery] = useState('');
   const searchEntries = useMemo(() => createEntrySearch(entries), [entries]);
-  const matches = searchEntries(query);
+  const matches = useMemo(() => searchEntries(query), [searchEntries, query]);
 
   return (
     <>

@@ -6,6 +6,7 @@ import type { IconName } from '../../constants/icons';
 import type { Palette } from '../../constants/palette';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/spacing';
 import { useAppTheme } from '../../hooks/useAppTheme';
+import { useColorStyles } from '../../hooks/useColorStyles';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 
@@ -49,6 +50,7 @@ export function ActionButton({
   style,
 }: ActionButtonProps): ReactElement {
   const { colors } = useAppTheme();
+  const { fills } = useColorStyles();
   const buttonColors: ButtonColors = isDisabled ? DISABLED_COLORS : MODE_COLORS[mode];
   const { label: labelColor, fill, border } = buttonColors;
   return (
@@ -61,7 +63,7 @@ export function ActionButton({
       onPress={onPress}
       style={[
         styles.button,
-        fill && { backgroundColor: colors[fill] },
+        fill && fills[fill],
         border && { borderColor: colors[border], borderWidth: 1 },
         style,
       ]}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
@@ -18,7 +18,7 @@ interface AppIconButtonProps {
 }
 
 /** An icon with a full-size touch target. */
-export function AppIconButton({
+export const AppIconButton = memo(function AppIconButton({
   icon,
   label,
   onPress,
@@ -38,7 +38,7 @@ export function AppIconButton({
       <AppIcon name={icon} color={isDisabled ? 'divider' : color} size={size} />
     </TouchableRipple>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

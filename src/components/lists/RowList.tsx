@@ -1,18 +1,24 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { Divider } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
 
+import { useColorStyles } from '../../hooks/useColorStyles';
 import { FlatCard } from '../layouts/FlatCard';
 
 /** A card with a divider between its children. */
 export function RowList({ children }: { children: ReactNode }): ReactElement {
+  const { fills } = useColorStyles();
   return (
     <FlatCard>
       {Children.map(Children.toArray(children), (row, index) => (
         <>
-          {index > 0 && <Divider bold />}
+          {index > 0 && <View style={[styles.divider, fills.divider]} />}
           {row}
         </>
       ))}
     </FlatCard>
   );
 }
+
+const styles = StyleSheet.create({
+  divider: { height: 1 },
+});

@@ -14,7 +14,7 @@ import { AppText } from '../layouts/AppText';
 
 const TITLE_MAX_FONT_SCALE = 1.3;
 
-export interface AppBarAction {
+interface AppBarAction {
   icon: IconName;
   label: string;
   onPress: () => void;
