@@ -24,9 +24,13 @@ const LONG_ENTRY = {
 
 const LONG_ENTRY_RECORDS = { [getSummaryKey(LONG_ENTRY.id)]: serializeRecord(LONG_ENTRY) };
 
+function getRenameItem(page: Page) {
+  return page.getByRole('menuitem', { name: i18n.t('history:rename.action') });
+}
+
 async function openMenu(page: Page, label: string) {
   await page.getByRole('button', { name: i18n.t('history:options', { label }) }).click();
-  await page.getByRole('menuitem').first().waitFor();
+  await getRenameItem(page).waitFor();
 }
 
 async function openSaveDialog(page: Page) {
@@ -83,7 +87,7 @@ defineScene(
   },
   async (page) => {
     await page.mouse.click(1, 1);
-    await page.getByRole('menuitem').first().waitFor({ state: 'hidden' });
+    await getRenameItem(page).waitFor({ state: 'hidden' });
     await openMenu(page, LONG_ENTRY.label);
   },
 );
