@@ -8,7 +8,7 @@ import { useColorStyles } from '../../hooks/useColorStyles';
 /** The text and the label of an input have one line each, which must fit a 320 dp screen. */
 export const INPUT_MAX_FONT_SCALE = 1.3;
 
-/** One line of text that fills a row. Keyboards neither correct nor autofill what is typed in it. */
+/** One line of text, with no frame. Keyboards neither correct nor autofill what is typed in it. */
 export function AppTextInput({ style, ...inputProps }: TextInputProps): ReactElement {
   const { colors } = useAppTheme();
   const { textColors } = useColorStyles();
@@ -17,6 +17,7 @@ export function AppTextInput({ style, ...inputProps }: TextInputProps): ReactEle
       autoComplete="off"
       autoCorrect={false}
       maxFontSizeMultiplier={INPUT_MAX_FONT_SCALE}
+      underlineColorAndroid="transparent"
       cursorColor={colors.primary}
       selectionColor={Platform.OS === 'android' ? colors.textSelection : colors.primary}
       placeholderTextColor={colors.secondaryText}
@@ -28,9 +29,6 @@ export function AppTextInput({ style, ...inputProps }: TextInputProps): ReactEle
 
 const styles = StyleSheet.create({
   input: {
-    flex: 1,
-    minWidth: 0,
-    alignSelf: 'stretch',
     paddingVertical: 0,
     // No line height: it moves the text of a one-line input off center on iOS.
     fontFamily: TYPE_SCALE.bodyLarge.fontFamily,

@@ -11,7 +11,7 @@ import {
 
 import type { IconName } from '../../constants/icons';
 import type { Palette } from '../../constants/palette';
-import { RADIUS, SPACING } from '../../constants/spacing';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/spacing';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { useColorStyles } from '../../hooks/useColorStyles';
 import { AppIconButton } from '../layouts/AppIconButton';
@@ -81,9 +81,16 @@ export function OutlinedInput({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
   outline: { ...StyleSheet.absoluteFill, borderWidth: 1, borderRadius: RADIUS.tag },
   active: { borderWidth: 2 },
-  input: { position: 'relative', paddingLeft: SPACING.lg, paddingRight: SPACING.lg },
-  besideAction: { paddingRight: 0 },
+  // Out of flow, so that a keystroke does not lay out the form around the input.
+  input: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.lg,
+  },
+  besideAction: { paddingRight: MIN_TOUCH_SIZE },
 });

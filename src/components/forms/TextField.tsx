@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View, type KeyboardTypeOptions } from 'react-native';
@@ -53,12 +53,14 @@ export function TextField({
   const error = isErrorVisible ? currentError : undefined;
   useVoiceOverAnnouncement(error);
   const label = t(`labels.${name}`);
-  const openHelp = useCallback(() => setIsHelpOpen(true), []);
-  const helpAction: InputAction = {
-    icon: 'help-circle-outline',
-    label: t('helpFor', { label }),
-    onPress: openHelp,
-  };
+  const helpAction = useMemo<InputAction>(
+    () => ({
+      icon: 'help-circle-outline',
+      label: t('helpFor', { label }),
+      onPress: () => setIsHelpOpen(true),
+    }),
+    [t, label],
+  );
 
   function handleBlur(): void {
     if (normalizeText) {

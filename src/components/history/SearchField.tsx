@@ -47,5 +47,5 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.xs,
     borderRadius: HEIGHT / 2,
   },
-  input: { paddingLeft: SPACING.md, paddingRight: 0 },
+  input: { flex: 1, minWidth: 0, alignSelf: 'stretch', paddingLeft: SPACING.md, paddingRight: 0 },
 });
