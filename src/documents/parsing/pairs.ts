@@ -27,7 +27,8 @@ const CODE_JOINED_TO_THIRTEENTH = /^(63|64[.,]?\d|70)(?=13\S? ?sal)/i;
 const CODE_WITHOUT_DOT = /^(56|64|66|67|95|112|114|115)[ .,](\d)(?![\d/º°]) ?/;
 const CODE_WITH_S_FOR_FIVE = /^S[\dOS](?= \p{Lu}|\.\d)/u;
 const LABEL_STARTING_WITH_THIRTEEN = /^[1Il]3[oO]?\.? ?(?:sal|prop|ind|s\/|sobre|resc)/i;
-const DATE = /\d{1,2}\/\d{1,2}\/\d{2,4}/g;
+/** A date or a number of hours, whose `13` or `1/3` would pass for the name of an item. */
+const MISLEADING_NUMBER = /\d{1,2}\/\d{1,2}\/\d{2,4}|\b13,\d\d?\b/g;
 
 function splitCode(text: string): { code: string | null; label: string } {
   const separatedText = text
@@ -99,7 +100,7 @@ function attachAmounts(segments: Segment[], amountWords: string[]): void {
 function toPair({ labelWords, amountWords }: Segment): Pair {
   const text = labelWords.join(' ');
   const { code, label } = splitCode(text);
-  return { text, code, label: normalizeLabel(label.replace(DATE, ' ')), amountWords };
+  return { text, code, label: normalizeLabel(label.replace(MISLEADING_NUMBER, ' ')), amountWords };
 }
 
 /** Splits lines of text, which may hold several label and value pairs each, into those pairs. */

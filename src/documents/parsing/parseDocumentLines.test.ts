@@ -78,6 +78,7 @@ describe('labels', () => {
     ['95 Lei 12.506', 'noticePay'],
     ['Adic. Periculosidade 30%', 'extraPayBalance'],
     ['H. EXTRAS 50%', 'finalMonthExtras'],
+    ['H. EXTRAS 13,50 HS 50%', 'finalMonthExtras'],
     ['Desc. Semanal Remunerado', 'finalMonthExtras'],
     ['Salário-Família', 'familyAllowance'],
     ['Multa Art. 477, § 8º/CLT', 'latePaymentFine'],

@@ -36,7 +36,7 @@ const SECTIONS_BY_MARKER: Record<string, DocumentSection> = {
 /** A column of its own that marks each row as an earning or a deduction. */
 const MARKER = /^\(?([PVCD])\)?$|^\(([-+])\)$/;
 /** Labels with no three-letter word. Other such text is a quantity, or a detached "R$". */
-const SHORT_LABEL = /\b(?:I\.? ?R|V\.? ?[ART]|H\.? ?E|I\.N\.S\.S|D\.S\.R)\b|13[º°]/;
+const SHORT_LABEL = /\b(?:I\.? ?R|V\.? ?[ART]|H\.? ?E)\b|[A-Z]\. ?[A-Z][.,]|13[º°]/;
 
 /** A cell of the reference column, such as "20 dia(s)" or "6/12 avos". */
 const QUANTITY = /^\d[\d.,:/]* ?(?:dia|m[eê]s|hora|hr|avo)(?:e?s|\(e?s\))?$/i;

@@ -62,9 +62,7 @@ export function findOwner(labels: Label[], amount: Box, rules: Rules): Label | u
   const beside = findLabelBeside(labels, amount, rules);
   if (!above || !beside) return beside ?? above;
   if (isOnLine(beside, amount) && isInCell(beside)) return beside;
-  const isBesideBelow =
-    !isOnLine(beside, amount) && getOverlapX(beside, amount) > 0 && beside.top > amount.top;
-  if (isBesideBelow && isTotalLabel(above.text)) return above;
+  if (!isOnLine(beside, amount) && isTotalLabel(above.text)) return above;
   const isTotalCaption = isTotalLabel(above.text) && getOverlapX(above, beside) < 0;
   return isInCell(above) || (isTotalCaption && !isTotalLabel(beside.text)) ? above : beside;
 }

@@ -30,6 +30,23 @@ describe('a ruled form', () => {
     expect(formatLines([{ ...page, fragments }])).toEqual(['50 Saldo de Salário 20,00']);
   });
 
+  it('puts first a code that is level with the second line of its label', () => {
+    const lines = formatDrawings(`
+      ---------------------------------
+      |      | Férias     |           |
+      | 66.1 | Vencidas   |  5.476,23 |
+      |      | 2025/2026  |           |
+      ---------------------------------`);
+    expect(lines).toEqual(['66.1 Férias Vencidas 2025/2026 5.476,23']);
+  });
+
+  it('takes untitled value columns left of the deductions for earnings', () => {
+    const lines = formatDrawings(`
+                        Valor      DEDUÇÕES
+      30 Saldo       1.500,00      47 Previdência    112,50`);
+    expect(lines).toEqual(['PROVENTOS', '30 Saldo 1.500,00', 'DESCONTOS', '47 Previdência 112,50']);
+  });
+
   it('joins a contract field with the value under it', () => {
     const lines = formatDrawings(`
       -----------------------------------------
@@ -181,6 +198,22 @@ describe('an unruled statement', () => {
 
   it('does not take a short label for an unreadable amount of the column above it', () => {
     expect(formatDrawings('Base  9,00\n\n\n      I.R.        15,00')).toContain('I.R. 15,00');
+  });
+
+  it('does not take a column of codes for amounts because one amount stands under it', () => {
+    const lines = formatDrawings(`
+       816    Férias      41,62
+       811    Aviso      244,52
+       826    INSS       167,54
+
+
+      Base
+      9,00`);
+    expect(lines).toContain('811 Aviso 244,52');
+  });
+
+  it('takes a spaced-out title for a heading', () => {
+    expect(formatDrawings('D E S C O N T O S\nVale    50,00')).toEqual(['DESCONTOS', 'Vale 50,00']);
   });
 
   it('removes dot leaders', () => {

@@ -1,5 +1,6 @@
 import type { DocumentSection } from '../../../../documents';
 import { normalizeLabel } from '../../../../documents/parsing/normalizeLabel';
+import { normalizeText } from '../../../../documents/parsing/normalizeText';
 import { type Box, getCenterY, getHeight, getOverlapX, isOnSameLine } from '../geometry';
 import type { Fragment } from '../page';
 
@@ -13,7 +14,7 @@ export interface Header extends Box {
 const ROLE_PATTERNS: [HeaderRole, RegExp][] = [
   [
     'earning',
-    /^(?:verbas|proventos?|vencimentos?|vencto?s?|creditos?|vantagens|rendimentos|ganhos|receber)$/,
+    /^(?:verbas|proventos?|vencimentos?|vencto?s?|creditos?|vantagens|rendimentos|ganhos|pagamentos|receber)$/,
   ],
   ['deduction', /^(?:deducoes|deducao|descontos?|debitos?|descontar|retencoes)$/],
   [
@@ -31,11 +32,17 @@ const FILLER_WORD = /^(?:d[aeo]s?|em|rs|rescisorias|rescisao|calculo|legais|[^0-
 /** In line heights: how far from its header a differently aligned value may stand. */
 const MAX_HEADER_OFFSET = 3;
 
+const findRole = (word: string): HeaderRole | undefined =>
+  ROLE_PATTERNS.find(([, pattern]) => pattern.test(word))?.[0];
+
 function getWordRoles(text: string): (HeaderRole | undefined)[] {
+  // A title may be spaced out, as in "P R O V E N T O S".
+  const titleRole = findRole(normalizeText(text).replaceAll(' ', ''));
+  if (titleRole) return [titleRole];
   return normalizeLabel(text.replace(/[:/]/g, ' '))
     .split(' ')
     .filter((word) => !FILLER_WORD.test(word))
-    .map((word) => ROLE_PATTERNS.find(([, pattern]) => pattern.test(word))?.[0]);
+    .map(findRole);
 }
 
 /** Whether `text` consists only of the words that head a money table or its columns. */
@@ -74,8 +81,15 @@ function getSectionRow(headers: Header[], box: Box): Header[] {
 }
 
 export function findSection(headers: Header[], amount: Box): DocumentSection | undefined {
-  const role = findGoverningHeader(getSectionRow(headers, amount), amount)?.role;
-  return isSection(role) ? role : undefined;
+  const header = findGoverningHeader(getSectionRow(headers, amount), amount);
+  if (!header || !isSection(header.role)) return undefined;
+  // The earnings may have no title of their own, in value columns left of the deductions' title.
+  const isInEarlierColumn =
+    amount.right < header.left &&
+    headers.some(
+      (other) => other.role === 'value' && other.right < header.left && isOnSameLine(other, header),
+    );
+  return isInEarlierColumn ? 'earning' : header.role;
 }
 
 /** Whether `box` holds a quantity, rate or tax base rather than money paid or deducted. */

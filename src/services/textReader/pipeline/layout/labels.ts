@@ -23,6 +23,11 @@ export interface Label extends Fragment {
   lineHeight: number;
 }
 
+interface Line extends Fragment {
+  /** The start of `text`, when it came from a column of codes. */
+  code?: string;
+}
+
 // Lengths are multiples of the line height.
 const MAX_WORD_GAP = 2.6;
 const MAX_CODE_GAP = 14;
@@ -49,7 +54,7 @@ export const isTotalLabel = (text: string): boolean =>
 export const startsItem = (text: string): boolean => LEADING_CODE.test(text) || isTotalLabel(text);
 
 /** Joins a code with the label in the next column, and the parts of a widely spaced label. */
-function joinAlongLines(fragments: Fragment[], amounts: Box[], rules: Rules): Fragment[] {
+function joinAlongLines(fragments: Fragment[], amounts: Box[], rules: Rules): Line[] {
   return groupIntoRuns(fragments, (run, fragment) => {
     const gap = (fragment.left - run.right) / getHeight(fragment);
     const followsCode = run.items.length === 1 && CODE.test(run.items[0]?.text ?? '');
@@ -60,7 +65,17 @@ function joinAlongLines(fragments: Fragment[], amounts: Box[], rules: Rules): Fr
       return gap < MAX_CODE_GAP && !amounts.some(isBetween);
     }
     return gap < MAX_WORD_GAP && !hasVerticalRuleBetween(rules, run, fragment);
-  }).map(({ items, ...box }) => ({ ...box, text: items.map(({ text }) => text).join(' ') }));
+  }).map(({ items, ...box }) => {
+    const texts = items.map(({ text }) => text);
+    const code = texts.length > 1 && CODE.test(texts[0] ?? '') ? texts[0] : undefined;
+    return { ...box, code, text: texts.join(' ') };
+  });
+}
+
+/** A code that its column centers beside three lines is level with the second, but leads the label. */
+function appendLine(label: Label, { code, text }: Line): string {
+  if (!code || startsItem(label.text)) return `${label.text} ${text}`;
+  return `${code} ${label.text}${text.slice(code.length)}`;
 }
 
 /** Gives a wrapped label the code that its own column centers between the label's lines. */
@@ -144,7 +159,7 @@ export function buildLabels(fragments: Fragment[], amounts: Box[], rules: Rules)
         (sharesCell(candidate, line) || isWrappedLine(candidate, line)),
     );
     if (label) {
-      Object.assign(label, getBoundingBox([label, line]), { text: `${label.text} ${line.text}` });
+      Object.assign(label, getBoundingBox([label, line]), { text: appendLine(label, line) });
     } else {
       labels.push({ ...line, lineHeight: getHeight(line) });
     }
