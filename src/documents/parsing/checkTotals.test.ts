@@ -19,6 +19,10 @@ test('does not confirm from the net alone, which hides a dropped earning and an 
   expect(checkTotals(LINES, { net: '1720.83' }).status).toBe('unverified');
 });
 
+test('does not confirm a single deduction from a total that only repeats it', () => {
+  expect(checkTotals(LINES, { gross: '1833.33', deductions: '112.50' }).status).toBe('unverified');
+});
+
 test('reports a total that is one centavo off', () => {
   expect(checkTotals(LINES, { gross: '1833.34', deductions: '112.50' })).toEqual({
     status: 'mismatch',

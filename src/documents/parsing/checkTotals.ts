@@ -5,7 +5,7 @@ import {
   type DecimalString,
   type Money,
 } from '../../engine';
-import type { DocumentSection } from '../documentItems';
+import { DOCUMENT_SECTIONS, type DocumentSection } from '../documentItems';
 import { sumValues } from '../lineValues';
 import { TOTAL_NAMES, type DocumentTotals, type ParsedLine } from './parsedDocument';
 
@@ -17,7 +17,7 @@ export interface TotalMismatch {
 }
 
 export interface TotalsCheck {
-  /** `unverified`: nothing disagrees, but fewer than two of the three totals were read. */
+  /** `unverified`: nothing disagrees, but too few totals were read to tell. */
   status: 'confirmed' | 'mismatch' | 'unverified';
   mismatches: TotalMismatch[];
 }
@@ -26,6 +26,16 @@ type SummedLine = Pick<ParsedLine, 'value' | 'section'>;
 
 function sumSection(lines: SummedLine[], section: DocumentSection): Money {
   return sumValues(lines.filter((line) => line.section === section));
+}
+
+function hasEnoughTotals(lines: SummedLine[], totals: DocumentTotals): boolean {
+  // The net alone would confirm a reading that lacks an earning and an equal deduction.
+  if (TOTAL_NAMES.filter((total) => totals[total]).length < 2) return false;
+  // The total of a single line repeats its digits, and OCR can misread both alike.
+  const hasSingleLineSection = DOCUMENT_SECTIONS.some(
+    (section) => lines.filter((line) => line.section === section).length === 1,
+  );
+  return totals.net !== undefined || !hasSingleLineSection;
 }
 
 /** Checks `lines` against the document's own totals, to the centavo. */
@@ -41,10 +51,8 @@ export function checkTotals(lines: SummedLine[], totals: DocumentTotals): Totals
       : [{ total, statedAmount, summedAmount }];
   });
   if (mismatches.length > 0) return { status: 'mismatch', mismatches };
-  // The net alone would confirm a reading that lacks an earning and an equal deduction.
-  const coversBothSections = TOTAL_NAMES.filter((total) => totals[total]).length >= 2;
   return {
-    status: coversBothSections && !isZeroMoney(gross) ? 'confirmed' : 'unverified',
+    status: hasEnoughTotals(lines, totals) && !isZeroMoney(gross) ? 'confirmed' : 'unverified',
     mismatches,
   };
 }
