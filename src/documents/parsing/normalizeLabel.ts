@@ -3,9 +3,9 @@ import { normalizeText } from './normalizeText';
 /** Words that OCR errors are corrected to. `premio` and `termo` keep their neighbors apart. */
 const KEYWORDS = (
   'adiantamento admissao afastamento aviso bruto comissoes consignado decimo deducoes desconto ' +
-  'descontos emprestimo extras familia ferias gratificacao imposto indenizado insalubridade ' +
+  'descontos emprestimo extras familia ferias gratificacao horas imposto indenizado insalubridade ' +
   'liquido noturno pensao periculosidade premio previdencia previo proporcionais proporcional ' +
-  'proventos remuneracao salario saldo social terceiro terco termo totais total vencidas vencimentos'
+  'proventos remuneracao rescisorio salario saldo social terceiro terco termo totais total vencidas vencimentos'
 ).split(' ');
 
 const MIN_CORRECTED_LENGTH = 5;
@@ -36,6 +36,7 @@ export function normalizeLabel(label: string): string {
     .replace(/\b[il1] ?n ?[s5] ?[s5](?![a-z])/g, 'inss')
     .replace(/\b[il1] ?r ?[rp]? ?f(?![a-z])/g, 'irrf')
     .replace(/\b[il]3\b/g, '13')
+    .replace(/\b(total|valor)(?=d[aeo]s?\b|liq|bruto|resc)/, '$1 ')
     .replace(/\b[a-z0-9]*[a-z]{2}[a-z0-9]*/g, (word) =>
       word.startsWith('13') ? word : correctWord(word),
     );

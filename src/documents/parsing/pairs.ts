@@ -21,10 +21,10 @@ interface Segment {
 /** A number before one of these words is a quantity, not an amount or a code. */
 const UNIT = /^(?:%|\/.*|h|hs|hrs?|horas?|d|dias?|avos|a|x)\.?$/i;
 const CODE_AND_LABEL =
-  /^([\dOIl]{1,5}(?:[.,]\d{1,2}| \d(?= [A-Z]))?)(?:[\s.:)–-]+|(?=[A-Z][a-z]))(.*)$/;
+  /^([\dOoIl]{1,5}(?:[.,]\d{1,2}| \d(?= [A-Z]))?)(?:[\s.:)–-]+|(?=[A-Z][a-z]))(.*)$/;
 const CODE_JOINED_TO_THIRTEENTH = /^(63|64[.,]?\d|70)(?=13\S? ?sal)/i;
 /** A sub-numbered code whose dot was read as a space, as in `66 1 - Férias` and `114 1IRRF`. */
-const CODE_WITHOUT_DOT = /^(56|64|66|67|95|112|114|115)[ .,](\d)(?![\d/º°]) ?/;
+const CODE_WITHOUT_DOT = /^(56|64|66|67|95|112|114|115) ?[ .,] ?(\d)(?![\d/º°]) ?/;
 const CODE_WITH_S_FOR_FIVE = /^S[\dOS](?= \p{Lu}|\.\d)/u;
 const LABEL_STARTING_WITH_THIRTEEN = /^[1Il]3[oO]?\.? ?(?:sal|prop|ind|s\/|sobre|resc)/i;
 /** A date or a number of hours, whose `13` or `1/3` would pass for the name of an item. */
@@ -45,7 +45,8 @@ function splitCode(text: string): { code: string | null; label: string } {
 
 function isQuantity(words: string[], index: number): boolean {
   const isBeforeOvertimeLabel = /^horas? ext/i.test(words.slice(index + 1, index + 3).join(' '));
-  return UNIT.test(words[index + 1] ?? '') && !isBeforeOvertimeLabel;
+  const nextWord = words[index + 1] ?? '';
+  return (UNIT.test(nextWord) || normalizeLabel(nextWord) === 'horas') && !isBeforeOvertimeLabel;
 }
 
 /** Whether a field of the form, or a total, begins at `index`. It ends a blank cell before it. */

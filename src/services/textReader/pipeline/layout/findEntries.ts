@@ -36,10 +36,10 @@ const SECTIONS_BY_MARKER: Record<string, DocumentSection> = {
 /** A column of its own that marks each row as an earning or a deduction. */
 const MARKER = /^\(?([PVCD])\)?$|^\(([-+])\)$/;
 /** Labels with no three-letter word. Other such text is a quantity, or a detached "R$". */
-const SHORT_LABEL = /\b(?:I\.? ?R|V\.? ?[ART]|H\.? ?E)\b|[A-Z]\. ?[A-Z][.,]|13[º°]/;
+const SHORT_LABEL = /\b(?:I\.? ?R|V\.? ?[ART]|H\.? ?E)\b|[A-Z]\. ?[A-Z]|13[º°]/;
 
 /** A cell of the reference column, such as "20 dia(s)" or "6/12 avos". */
-const QUANTITY = /^\d[\d.,:/]* ?(?:dia|m[eê]s|hora|hr|avo)(?:e?s|\(e?s\))?$/i;
+const QUANTITY = /^\d[\dO.,:/]* ?(?:dia|m[eê]s|hora|hr|avo)(?:e?s|\(e?s\))?$/i;
 const TYPED_RULE = /^[-=*]{4,}$/;
 const DATE = /\d\/\d\d\/\d/;
 

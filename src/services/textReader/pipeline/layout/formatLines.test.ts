@@ -216,6 +216,14 @@ describe('an unruled statement', () => {
     expect(formatDrawings('D E S C O N T O S\nVale    50,00')).toEqual(['DESCONTOS', 'Vale 50,00']);
   });
 
+  it('keeps the code of a "13O" that was read as 130', () => {
+    expect(formatDrawings('707    130 SALÁRIO    904,50')).toEqual(['707 130 SALÁRIO 904,50']);
+  });
+
+  it('drops an unsigned rate before a signed value', () => {
+    expect(formatDrawings('INSS    7,93    180,67-')).toEqual(['DESCONTOS', 'INSS 180,67']);
+  });
+
   it('removes dot leaders', () => {
     expect(formatDrawings('Saldo de salário..........1.500,00')).toEqual([
       'Saldo de salário 1.500,00',

@@ -31,7 +31,8 @@ const isNetTotal = ({ label, values }: Entry): boolean =>
 function toLines(entry: Entry): Line[] {
   const { label } = entry;
   const values = entry.values.filter(
-    (value) => value === entry.values.findLast(({ section }) => section === value.section),
+    (value) =>
+      value === entry.values.findLast(({ section }) => !value.section || section === value.section),
   );
   const last = values.at(-1);
   if (!last) return [{ text: label }];

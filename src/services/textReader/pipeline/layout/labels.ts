@@ -40,6 +40,8 @@ const CODE = /^\d{1,5}(?:[.,]\d{1,2})?(?: ?[-–])?$/;
 /** A number that is followed by a unit, or is the "13" of "13 salário", is not a code. */
 const LEADING_CODE =
   /^(?!13\b ?\D|\d+[.,]?\d* ?(?:dias?|m[eê]s(?:es)?|horas?(?! ex)|avos|hs?|a|de)\b)\d{2,5}(?:[., ]\d{1,2})?[ .–-]+(?:\p{L}|13|1\/3|$)/iu;
+/** "13O SALÁRIO", whose letter O was read as a zero. */
+const MISREAD_THIRTEENTH = /^130 /;
 const TOTAL =
   /^(?:total|totais|tot|soma|liq|(?:valor )?(?:rescisorio )?liquido(?! de \S*faltas)|(?:valor|saldo) a (?:receber|pagar))\b/;
 
@@ -59,7 +61,10 @@ function joinAlongLines(fragments: Fragment[], amounts: Box[], rules: Rules): Li
     const gap = (fragment.left - run.right) / getHeight(fragment);
     const followsCode = run.items.length === 1 && CODE.test(run.items[0]?.text ?? '');
     if (CODE.test(fragment.text) || isTotalLabel(fragment.text)) return false;
-    if (followsCode && !LEADING_CODE.test(fragment.text)) {
+    if (
+      followsCode &&
+      (!LEADING_CODE.test(fragment.text) || MISREAD_THIRTEENTH.test(fragment.text))
+    ) {
       const isBetween = (amount: Box): boolean =>
         isOnSameLine(amount, fragment) && run.left < amount.left && amount.left < fragment.left;
       return gap < MAX_CODE_GAP && !amounts.some(isBetween);
