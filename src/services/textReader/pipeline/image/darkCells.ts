@@ -11,7 +11,7 @@ const PAPER_RADIUS = 25;
 /** Thicker than a stroke of text. */
 const SOLID_RADIUS = 2;
 /** Taller than a word. */
-const CELL_RADIUS = 3;
+const CELL_RADIUS = 2;
 
 /** Masks the blocks of table cells whose text is light on a dark fill, if there are any. */
 export function findDarkCells(blocks: Raster, sheet: Raster): Raster | undefined {

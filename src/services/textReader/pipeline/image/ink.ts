@@ -48,7 +48,8 @@ export function getInkDensity(brightness: Raster): Raster {
   const density = createRaster(brightness.width, brightness.height);
   writeDensity(density, brightness, blocks, sheet);
   const darkCells = findDarkCells(blocks, sheet);
-  if (darkCells) writeDensity(density, invert(brightness), invert(blocks), darkCells);
+  // The extra block erases the edges of a dark cell, which would otherwise remain as strokes.
+  if (darkCells) writeDensity(density, invert(brightness), invert(blocks), dilate(darkCells, 1));
   return density;
 }
 

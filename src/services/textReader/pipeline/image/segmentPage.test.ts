@@ -10,6 +10,16 @@ it('joins the words of a line', () => {
   ]);
 });
 
+it('takes a minus sign into the box of its amount', () => {
+  const minusSign = createBox(88, 110, 8, 3);
+  expect(findTextBoxes([minusSign, ...createWord(100, 100, 4)])).toMatchObject([{ left: 88 }]);
+});
+
+it('does not take the last dash of a leader for a minus sign', () => {
+  const leader = [60, 74, 88].map((left) => createBox(left, 110, 8, 3));
+  expect(findTextBoxes([...leader, ...createWord(100, 100, 4)])).toMatchObject([{ left: 100 }]);
+});
+
 it('splits a line at a wide gap', () => {
   expect(findTextBoxes([...createWord(100, 100, 4), ...createWord(250, 100, 4)])).toHaveLength(2);
 });
@@ -19,6 +29,15 @@ it('splits a line at a vertical rule', () => {
   expect(
     findTextBoxes([...createWord(100, 100, 4), rule, ...createWord(165, 100, 4)]),
   ).toHaveLength(2);
+});
+
+it('splits lines at a border that is typed with bars', () => {
+  const createRow = (top: number) => [
+    ...createWord(100, top, 4),
+    createBox(155, top - 1, 3, 27),
+    ...createWord(165, top, 4),
+  ];
+  expect(findTextBoxes([...createRow(100), ...createRow(134)])).toHaveLength(4);
 });
 
 it('separates text from a rule that it touches', () => {

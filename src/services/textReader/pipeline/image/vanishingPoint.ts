@@ -31,19 +31,29 @@ const COARSE_CANDIDATE_COUNT = 12;
 const MEDIUM_STEP = 0.004;
 const FINE_STEP = 0.0015;
 
+/** Writes to `offsets` which line of the family each point lies on. */
+function writeOffsets(
+  offsets: Float32Array,
+  { xs, ys }: Points,
+  { slope, convergence }: VanishingPoint,
+  meanX: number,
+): void {
+  // Keeps the scale at the middle of the ink, or a candidate would score by shrinking it.
+  const scale = 1 + convergence * meanX;
+  for (let index = 0; index < xs.length; index++) {
+    const x = xs[index] ?? 0;
+    offsets[index] = (scale * ((ys[index] ?? 0) - slope * x)) / (1 + convergence * x);
+  }
+}
+
 /** The candidates of the grid, best first. The center wins a tie. */
-function searchGrid({ xs, ys }: Points, search: Search): Candidate[] {
+function searchGrid(points: Points, search: Search): Candidate[] {
   const { center, slopeRange, convergenceRange, step } = search;
   const scoreOffsets = createAlignmentScorer(step);
-  const offsets = new Float32Array(xs.length);
-  const meanX = xs.reduce((sum, x) => sum + x, 0) / xs.length;
-  function getScore({ slope, convergence }: VanishingPoint): number {
-    // Keeps the scale at the middle of the ink, or a candidate would score by shrinking it.
-    const scale = 1 + convergence * meanX;
-    for (let index = 0; index < xs.length; index++) {
-      const x = xs[index] ?? 0;
-      offsets[index] = (scale * ((ys[index] ?? 0) - slope * x)) / (1 + convergence * x);
-    }
+  const offsets = new Float32Array(points.xs.length);
+  const meanX = points.xs.reduce((sum, x) => sum + x, 0) / points.xs.length;
+  function getScore(candidate: VanishingPoint): number {
+    writeOffsets(offsets, points, candidate, meanX);
     return scoreOffsets(offsets);
   }
 
