@@ -1,8 +1,9 @@
-/** Entry point of `ocr.js`: tesseract.js with its engine and Portuguese model embedded. */
-import languageData from '@tesseract.js-data/por/4.0.0_best_int/por.traineddata.gz';
+/** Entry point of `ocr.js`: tesseract.js with its engine and our model embedded. */
 import { createScheduler, createWorker, OEM, PSM, type Worker } from 'tesseract.js';
 import coreSource from 'tesseract.js-core/tesseract-core-simd-lstm.wasm.js' with { type: 'text' };
 import workerSource from 'tesseract.js/dist/worker.min.js' with { type: 'text' };
+
+import languageData from './payroll.traineddata.gz';
 
 // iOS lets a page on `file:` neither fetch a file nor start a worker from one. The worker is
 // therefore a Blob that already holds the engine, and the model is a `data:` URL whose `#` turns
@@ -15,7 +16,7 @@ const langPath = `data:application/gzip;base64,${languageData}#`;
 async function startWorker(): Promise<Worker> {
   const worker = await new Promise<Worker>((resolve, reject) => {
     // tesseract.js reports a failure to load the model only to `errorHandler`.
-    createWorker('por', OEM.LSTM_ONLY, {
+    createWorker('payroll', OEM.LSTM_ONLY, {
       workerPath,
       workerBlobURL: false,
       langPath,

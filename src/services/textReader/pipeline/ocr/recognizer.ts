@@ -23,10 +23,11 @@ const MAX_WORKER_COUNT = 2;
 export async function createRecognizer(): Promise<RecognizeLine> {
   const { startScheduler } = await loadLibrary('ocr');
   const startup = startScheduler(Math.min(MAX_WORKER_COUNT, navigator.hardwareConcurrency));
-  return async (line, allowedCharacters = '') => {
-    const options: Partial<RecognizeOptions & WorkerParams> = {
-      tessedit_char_whitelist: allowedCharacters,
-    };
+  return async (line, allowedCharacters) => {
+    // Any option makes tesseract.js save and restore every parameter, so most calls pass none.
+    const options: Partial<RecognizeOptions & WorkerParams> = allowedCharacters
+      ? { tessedit_char_whitelist: allowedCharacters }
+      : {};
     const scheduler = await startup;
     const { data } = await scheduler.addJob('recognize', encodePgm(line), options);
     return { text: data.text.trim(), confidence: data.confidence };
