@@ -19,6 +19,8 @@ const FREQUENT_WORDS = `
   .trim()
   .split(/\s+/);
 
+const capitalizeWord = (word: string): string => word.charAt(0).toUpperCase() + word.slice(1);
+
 /** `dictionary` holds Portuguese words in any case. */
 export function createVocabulary(dictionary: string[]): Vocabulary {
   const generalWords = dictionary.filter((word) => /^\p{Ll}{2,13}$/u.test(word));
@@ -28,6 +30,13 @@ export function createVocabulary(dictionary: string[]): Vocabulary {
       (word) => word.length > 3 && isPayrollWord(normalizeText(word)),
     ),
   };
+}
+
+/** The words that the model prefers where the pixels allow, in each case that documents use. */
+export function listPreferredWords({ payrollWords }: Vocabulary): string[] {
+  return [...payrollWords, ...FREQUENT_WORDS.filter((word) => /^\p{L}+$/u.test(word))]
+    .flatMap((word) => [word, word.normalize('NFD').replace(/\p{M}/gu, '')])
+    .flatMap((word) => [word.toLowerCase(), word.toUpperCase(), capitalizeWord(word)]);
 }
 
 const getInteger = (random: Random, minimum: number, maximum: number): number =>
@@ -87,7 +96,7 @@ function createWord(random: Random, { generalWords, payrollWords }: Vocabulary):
   ]);
   const word = pickWord(random, words);
   const isCapitalized = word.length > 3 && random.getBoolean(0.7);
-  const casedWord = isCapitalized ? word.charAt(0).toUpperCase() + word.slice(1) : word;
+  const casedWord = isCapitalized ? capitalizeWord(word) : word;
   if (random.getBoolean(0.85)) return casedWord;
   return random.pickOne(['@.', '@.', '@:', '@,', '(@', '@)', '(@)', '@ -']).replace('@', casedWord);
 }

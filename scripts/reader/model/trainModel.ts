@@ -11,7 +11,7 @@ import { gunzipSync, gzipSync } from 'node:zlib';
 import { LINE_HEIGHT } from '../../../src/services/textReader/pipeline/ocr/lineImage';
 import { convertToFloat } from './convertToFloat';
 import { FONTS } from './drawSheet';
-import { createVocabulary } from './lineTexts';
+import { createVocabulary, listPreferredWords, type Vocabulary } from './lineTexts';
 import { writeTrainingFiles } from './writeTrainingFiles';
 
 const BASE_MODEL_PATH = require.resolve('@tesseract.js-data/por/4.0.0_best_int/por.traineddata.gz');
@@ -20,10 +20,10 @@ const MODEL_PATH = 'src/services/textReader/pipeline/libraries/payroll.trainedda
 const NEW_LAYERS = ['--append_index', '5', '--net_spec', '[Lfx128O1c1]'];
 const STAGES = [
   { learningRate: 0.001, lineCount: 50_000 },
-  { learningRate: 0.0004, lineCount: 80_000 },
-  { learningRate: 0.0002, lineCount: 80_000 },
-  { learningRate: 0.00005, lineCount: 40_000 },
-  { learningRate: 0.00001, lineCount: 20_000 },
+  { learningRate: 0.0004, lineCount: 120_000 },
+  { learningRate: 0.00025, lineCount: 90_000 },
+  { learningRate: 0.00008, lineCount: 60_000 },
+  { learningRate: 0.00002, lineCount: 30_000 },
 ];
 const LINES_PER_FILE = 4000;
 
@@ -34,32 +34,36 @@ function runTool(command: string, ...args: string[]): void {
   execFileSync(command, args, { cwd: workDirectory, stdio: 'inherit' });
 }
 
+function rewriteFile(name: string, convert: (content: Buffer) => Buffer | string): void {
+  writeFileSync(getPath(name), convert(readFileSync(getPath(name))));
+}
+
 /** Chromium would draw a missing font as another, with no error. */
 function assertFontsInstalled(): void {
   const missingFonts = FONTS.filter((font) => execFileSync('fc-list', [font]).length === 0);
   if (missingFonts.length > 0) throw new Error(`Fonts not installed: ${missingFonts.join(', ')}`);
 }
 
-/** Writes `base.traineddata`, without dictionaries, and returns the words that it left out. */
-function prepareBaseModel(): string[] {
+/** Writes `base.traineddata`, whose dictionary holds only payroll words. */
+function prepareBaseModel(): Vocabulary {
   writeFileSync(getPath('por.traineddata'), gunzipSync(readFileSync(BASE_MODEL_PATH)));
-  runTool('combine_tessdata', '-u', 'por.traineddata', 'por.');
-  runTool('dawg2wordlist', 'por.lstm-unicharset', 'por.lstm-word-dawg', 'words.txt');
-  const network = convertToFloat(readFileSync(getPath('por.lstm')), LINE_HEIGHT);
-  const characters = readFileSync(getPath('por.lstm-unicharset'), 'utf8');
-  writeFileSync(getPath('base.lstm'), network);
-  writeFileSync(getPath('base.lstm-recoder'), readFileSync(getPath('por.lstm-recoder')));
-  writeFileSync(
-    getPath('base.lstm-unicharset'),
-    characters.replaceAll('£', '§').replaceAll('€', 'ª'),
+  runTool('combine_tessdata', '-u', 'por.traineddata', 'base.');
+  runTool('dawg2wordlist', 'base.lstm-unicharset', 'base.lstm-word-dawg', 'words.txt');
+  const vocabulary = createVocabulary(readFileSync(getPath('words.txt'), 'utf8').split('\n'));
+
+  writeFileSync(getPath('words.txt'), listPreferredWords(vocabulary).join('\n'));
+  runTool('wordlist2dawg', 'words.txt', 'base.lstm-word-dawg', 'base.lstm-unicharset');
+  rewriteFile('base.lstm', (network) => convertToFloat(network, LINE_HEIGHT));
+  rewriteFile('base.lstm-unicharset', (characters) =>
+    characters.toString().replaceAll('£', '§').replaceAll('€', 'ª'),
   );
   runTool('combine_tessdata', 'base.');
-  return readFileSync(getPath('words.txt'), 'utf8').split('\n');
+  return vocabulary;
 }
 
 async function trainModel(lengthFactor: number): Promise<void> {
   assertFontsInstalled();
-  const vocabulary = createVocabulary(prepareBaseModel());
+  const vocabulary = prepareBaseModel();
   let checkpoint = 'base.lstm';
   let firstFileIndex = 0;
   for (const [index, stage] of STAGES.entries()) {

@@ -22,7 +22,8 @@ const FOOTER_HEADING = /^(?:bases?\b|informativ|informacoes|termo de (?:quitacao
 /** Amounts that are printed in or near the tables and are neither paid nor deducted. */
 const INFORMATIVE_LABEL =
   /^(?:base|bc|b c|faixa|a transportar|(?:n |no |numero |deducao )?(?:de |por )?dependentes?)\b|\bbase (?:de )?(?:calc|inss|irrf|fgts)|\bsal\w* (?:de )?contr|^remuneracao|pensao.*(?:trct|fgts)|^(?!.*(?:multa|\b[24]0\b)).*\bf ?g ?t ?s\b|\b(?:recebi|declaro|importancia|quantia)\b/;
-const SALARY_FIELD = /\b(?:salario|sal)(?: base| mensal| atual)?:?$/;
+/** `base` is too short for `normalizeLabel` to correct. */
+const SALARY_FIELD = /\b(?:salario|sal)(?: b\w{2,4}| mensal| atual)?:?$/;
 
 function parseHeading({ label, code, amountWords }: Pair): TableRow['heading'] {
   const hasEarningWord = EARNING_WORD.test(label);
