@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { FORMAT_ONE_RECORDS } from '../support/historyRecords';
+import { createSummaryRecords, FORMAT_ONE_RECORDS } from '../support/historyRecords';
 import { dragEntryLeft, openProHistory } from './history';
 
 test('a swipe deletes an entry after confirmation', async ({ page }) => {
@@ -37,6 +37,16 @@ test('the menu renames an entry, which a search then finds', async ({ page }) =>
 
   await expect(page.getByText('Plantão de sábado')).toBeVisible();
   await expect(page.getByText('Saída da loja')).toBeHidden();
+});
+
+test('a search in a scrolled list shows its first match', async ({ page }) => {
+  await openProHistory(page, createSummaryRecords(100));
+  await page.getByText('Cálculo 14', { exact: true }).scrollIntoViewIfNeeded();
+  await expect(page.getByText('Cálculo 1', { exact: true })).not.toBeInViewport();
+
+  await page.getByPlaceholder('Buscar pelo nome').fill('7');
+
+  await expect(page.getByText('Cálculo 7', { exact: true })).toBeInViewport();
 });
 
 test('the report of a stored entry prints on A4 with every item on one page', async ({ page }) => {
