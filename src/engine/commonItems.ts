@@ -1,5 +1,11 @@
 // Items that a termination shares with another calculator.
-import { createItem, createItemSum, sumItems, type DraftOf, type OptionalItem } from './draftItems';
+import {
+  createItem,
+  createItemSum,
+  sumItems,
+  type MoneyItemOf,
+  type OptionalItem,
+} from './moneyItems';
 import type { DecimalString } from './input';
 import type { LegalReferenceId } from './legalReferences';
 import {
@@ -25,7 +31,7 @@ const ENTERED_DEDUCTION_LAWS = {
 export function createEnteredDeduction<Id extends keyof typeof ENTERED_DEDUCTION_LAWS>(
   id: Id,
   amount: DecimalString | undefined,
-): DraftOf<Id> {
+): MoneyItemOf<Id> {
   return createItem(id, 'deduction', parseOptionalMoney(amount), {}, ENTERED_DEDUCTION_LAWS[id]);
 }
 
@@ -35,7 +41,7 @@ export function calculateFamilyAllowance(
   childCount: number,
   paidDays: number,
   tables: TaxTables,
-): DraftOf<'familyAllowance'> | undefined {
+): MoneyItemOf<'familyAllowance'> | undefined {
   const { quota, payLimit } = tables.familyAllowance;
   if (childCount === 0 || exceedsMoney(monthlyPay, parseConstant(payLimit))) return undefined;
   return createItem(
@@ -52,7 +58,7 @@ export function calculateThirteenthSalary(
   remuneration: Remuneration,
   twelfths: Twelfths,
   legalRefs: LegalReferenceId[],
-): DraftOf<'thirteenthSalary'> {
+): MoneyItemOf<'thirteenthSalary'> {
   const amount = calculatePayForTwelfths(parseMoney(remuneration.total), twelfths.count);
   return createItem('thirteenthSalary', 'earning', amount, { remuneration, twelfths }, legalRefs);
 }
@@ -62,7 +68,9 @@ export function calculateOneThird(vacationPay: Money): Money {
   return prorateMoney(vacationPay, 1, 3);
 }
 
-export function calculateVacationThird(vacationItems: OptionalItem[]): DraftOf<'vacationThird'> {
+export function calculateVacationThird(
+  vacationItems: OptionalItem[],
+): MoneyItemOf<'vacationThird'> {
   const amount = calculateOneThird(sumItems(vacationItems));
   const base = createItemSum(vacationItems);
   return createItem('vacationThird', 'earning', amount, { base }, ['constitution:7:XVII']);

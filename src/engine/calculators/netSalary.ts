@@ -1,7 +1,7 @@
 import type { SimpleBreakdown } from '../breakdown';
 import { calculateFamilyAllowance, createEnteredDeduction } from '../commonItems';
 import { listCommonWarnings } from '../commonWarnings';
-import { calculateTotals, createItem, createItemSum } from '../draftItems';
+import { calculateTotals, createItem, createItemSum } from '../moneyItems';
 import type { NetSalaryInput } from '../input';
 import { parseMoney } from '../money';
 import { DAYS_PER_MONTH } from '../remuneration';

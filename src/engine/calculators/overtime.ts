@@ -1,6 +1,6 @@
 import type { SimpleBreakdown } from '../breakdown';
 import { listCommonWarnings } from '../commonWarnings';
-import { calculateTotals, createItem, createItemSum, type DraftOf } from '../draftItems';
+import { calculateTotals, createItem, createItemSum, type MoneyItemOf } from '../moneyItems';
 import { parseHours, parseTotalMinutes } from '../hours';
 import type { DecimalString, HoursString, OvertimeInput } from '../input';
 import type { LegalReferenceId } from '../legalReferences';
@@ -17,7 +17,7 @@ function calculateOvertimePay<Id extends keyof typeof OVERTIME_RULES>(
   id: Id,
   hours: HoursString,
   { monthlySalary, monthlyHours }: OvertimeInput,
-): DraftOf<Id> {
+): MoneyItemOf<Id> {
   const { multiplier, legalRefs } = OVERTIME_RULES[id];
   const { numerator, denominator } = parseHours(hours);
   const salary = parseMoney(monthlySalary);
@@ -40,7 +40,7 @@ function calculateOvertimePay<Id extends keyof typeof OVERTIME_RULES>(
 function calculateWeeklyRestPay(
   base: Sum,
   { workingDays, restDays }: OvertimeInput,
-): DraftOf<'weeklyRestPay'> {
+): MoneyItemOf<'weeklyRestPay'> {
   return createItem(
     'weeklyRestPay',
     'earning',

@@ -4,7 +4,7 @@ import type { SimpleBreakdown } from '../breakdown';
 import { createIsoDate, getYear } from '../calendar/isoDate';
 import { calculateThirteenthSalary } from '../commonItems';
 import { listCommonWarnings } from '../commonWarnings';
-import { calculateTotals, createItem, createItemSum, type DraftOf } from '../draftItems';
+import { calculateTotals, createItem, createItemSum, type MoneyItemOf } from '../moneyItems';
 import type { ThirteenthInput } from '../input';
 import { getItemAmount } from '../items';
 import { applyPercent, parseMoney, subtractDownToZero, sumMoney, toDecimalString } from '../money';
@@ -17,7 +17,7 @@ import { calculatePayrollTaxes, type PayrollTaxes } from '../taxes/payrollTaxes'
 type GrossInput = Pick<ThirteenthInput, 'monthlySalary' | 'averageExtras' | 'monthsWorked'>;
 
 /** The months worked are taken to be the last ones of the year. */
-export function calculateGrossThirteenth(input: GrossInput): DraftOf<'thirteenthSalary'> {
+export function calculateGrossThirteenth(input: GrossInput): MoneyItemOf<'thirteenthSalary'> {
   const count = input.monthsWorked;
   const twelfths = { count, periodStartMonth: 1, offset: monthsInYear - count };
   return calculateThirteenthSalary(calculateRemuneration(input), twelfths, ['law4090:1']);
@@ -26,9 +26,9 @@ export function calculateGrossThirteenth(input: GrossInput): DraftOf<'thirteenth
 /** Lei 4.749 art. 2: half, with no deductions, by 30 November. */
 function calculateFirstInstallment(
   { firstInstallmentPaid }: ThirteenthInput,
-  thirteenth: DraftOf<'thirteenthSalary'>,
+  thirteenth: MoneyItemOf<'thirteenthSalary'>,
   year: number,
-): DraftOf<'firstInstallment'> {
+): MoneyItemOf<'firstInstallment'> {
   const isEntered = firstInstallmentPaid !== undefined;
   return createItem(
     'firstInstallment',
@@ -45,11 +45,11 @@ function calculateFirstInstallment(
 
 /** Lei 4.749 art. 1: the rest, less both taxes on the whole 13th, by 20 December. */
 function calculateSecondInstallment(
-  thirteenth: DraftOf<'thirteenthSalary'>,
+  thirteenth: MoneyItemOf<'thirteenthSalary'>,
   { inss, incomeTax }: PayrollTaxes,
-  first: DraftOf<'firstInstallment'>,
+  first: MoneyItemOf<'firstInstallment'>,
   year: number,
-): DraftOf<'secondInstallment'> {
+): MoneyItemOf<'secondInstallment'> {
   const deductions = sumMoney([getItemAmount(inss), getItemAmount(incomeTax), first.amount]);
   return createItem(
     'secondInstallment',

@@ -1,6 +1,6 @@
 import type { SimpleBreakdown } from '../breakdown';
 import { listCommonWarnings } from '../commonWarnings';
-import { calculateTotals, createItem, type DraftItem, type DraftOf } from '../draftItems';
+import { calculateTotals, createItem, type MoneyItem, type MoneyItemOf } from '../moneyItems';
 import type { DecimalString, TerminationReason, UnemploymentInput } from '../input';
 import { getItemAmount } from '../items';
 import {
@@ -47,7 +47,7 @@ function countInstallments(monthsWorked: number): number {
 /** Lei 7.998 art. 3: eligibility by `reason` alone. */
 export function createReasonEligibility(
   reason: TerminationReason,
-): DraftOf<'unemploymentEligibility'> {
+): MoneyItemOf<'unemploymentEligibility'> {
   const { hasUnemploymentInsurance, legalRefs } = REASON_RULES[reason];
   const status = hasUnemploymentInsurance ? 'eligibleReason' : 'ineligibleReason';
   return createItem('unemploymentEligibility', 'info', ZERO_MONEY, { status, reason }, [
@@ -58,7 +58,7 @@ export function createReasonEligibility(
 
 function findIneligibility(
   input: UnemploymentInput,
-): DraftOf<'unemploymentEligibility'> | undefined {
+): MoneyItemOf<'unemploymentEligibility'> | undefined {
   const { reason = 'withoutCause', monthsWorkedLast36: monthsWorked, priorRequests } = input;
   if (!REASON_RULES[reason].hasUnemploymentInsurance) return createReasonEligibility(reason);
   const { requiredMonths } = getRequestRule(priorRequests);
@@ -73,7 +73,7 @@ function findIneligibility(
 }
 
 /** Lei 7.998 art. 5 §1. */
-function calculateAverageSalary(lastSalaries: DecimalString[]): DraftOf<'averageSalary'> {
+function calculateAverageSalary(lastSalaries: DecimalString[]): MoneyItemOf<'averageSalary'> {
   const salaries = lastSalaries.map(parseMoney);
   return createItem(
     'averageSalary',
@@ -99,9 +99,9 @@ function applyBracket(average: Money, tables: TaxTables): InstallmentOperands['b
 
 /** Lei 7.998 art. 5: the bracket's amount, between the minimum wage and the ceiling. */
 function calculateInstallment(
-  average: DraftOf<'averageSalary'>,
+  average: MoneyItemOf<'averageSalary'>,
   tables: TaxTables,
-): DraftOf<'installmentAmount'> {
+): MoneyItemOf<'installmentAmount'> {
   const bracket = applyBracket(average.amount, tables);
   const floor = parseConstant(tables.minimumWage);
   const ceiling = parseConstant(tables.unemploymentCeiling);
@@ -119,8 +119,8 @@ function calculateInstallment(
 
 function calculateBenefit(
   { monthsWorkedLast36: monthsWorked, priorRequests }: UnemploymentInput,
-  installment: DraftOf<'installmentAmount'>,
-): DraftOf<'unemploymentBenefit'> {
+  installment: MoneyItemOf<'installmentAmount'>,
+): MoneyItemOf<'unemploymentBenefit'> {
   const installmentCount = countInstallments(monthsWorked);
   return createItem(
     'unemploymentBenefit',
@@ -136,7 +136,7 @@ function calculateBenefit(
   );
 }
 
-function listItems(input: UnemploymentInput, tables: TaxTables): DraftItem[] {
+function listItems(input: UnemploymentInput, tables: TaxTables): MoneyItem[] {
   const ineligibility = findIneligibility(input);
   if (ineligibility) return [ineligibility];
   const average = calculateAverageSalary(input.last3Salaries);

@@ -1,7 +1,13 @@
 import type { SimpleBreakdown } from '../breakdown';
 import { calculateVacationThird } from '../commonItems';
 import { listCommonWarnings } from '../commonWarnings';
-import { calculateTotals, createItem, createItemSum, createSum, type DraftOf } from '../draftItems';
+import {
+  calculateTotals,
+  createItem,
+  createItemSum,
+  createSum,
+  type MoneyItemOf,
+} from '../moneyItems';
 import type { VacationInput } from '../input';
 import { getItemAmount } from '../items';
 import { parseMoney, prorateMoney, subtractDownToZero, toDecimalString } from '../money';
@@ -22,7 +28,7 @@ const MINIMUM_VACATION_DAYS = 5;
 function calculateVacationPay(
   input: VacationInput,
   remuneration: Remuneration,
-): DraftOf<'vacationPay'> {
+): MoneyItemOf<'vacationPay'> {
   const requestedDays = input.days;
   const days = input.sellTenDays
     ? Math.min(requestedDays, MAXIMUM_VACATION_DAYS_WHEN_SELLING)
@@ -34,7 +40,7 @@ function calculateVacationPay(
 }
 
 /** CLT art. 143: the sold days with their third, free of both taxes. */
-function calculateBonus(remuneration: Remuneration): DraftOf<'vacationBonus'> {
+function calculateBonus(remuneration: Remuneration): MoneyItemOf<'vacationBonus'> {
   const amount = prorateMoney(parseMoney(remuneration.total), SOLD_DAYS * 4, DAYS_PER_MONTH * 3);
   return createItem('vacationBonus', 'earning', amount, { remuneration, days: SOLD_DAYS }, [
     'clt:143',
@@ -44,10 +50,10 @@ function calculateBonus(remuneration: Remuneration): DraftOf<'vacationBonus'> {
 
 /** Solução de Consulta Cosit 209/2021: the extra tax if the bonus's third counts as income. */
 function calculatePossibleBonusTax(
-  bonus: DraftOf<'vacationBonus'>,
+  bonus: MoneyItemOf<'vacationBonus'>,
   withheld: IncomeTaxCalculation,
   tables: TaxTables,
-): DraftOf<'possibleBonusTax'> {
+): MoneyItemOf<'possibleBonusTax'> {
   const bonusThird = prorateMoney(bonus.amount, 1, 4);
   const income = createSum([parseMoney(withheld.income.total), bonusThird]);
   const calculation = calculateIncomeTax(

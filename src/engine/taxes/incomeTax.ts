@@ -1,4 +1,4 @@
-import { createItem, type DraftOf } from '../draftItems';
+import { createItem, type MoneyItemOf } from '../moneyItems';
 import type { DecimalString } from '../input';
 import { getItemAmount } from '../items';
 import type { LegalReferenceId } from '../legalReferences';
@@ -116,7 +116,7 @@ export function listIncomeTaxLaws(calculation: IncomeTaxCalculation): LegalRefer
 export function createIncomeTaxItem(
   calculation: IncomeTaxCalculation,
   exemptionLaws: LegalReferenceId[] = [],
-): DraftOf<'incomeTax'> {
+): MoneyItemOf<'incomeTax'> {
   const legalRefs = [...listIncomeTaxLaws(calculation), ...exemptionLaws];
   return createItem('incomeTax', 'deduction', getItemAmount(calculation), calculation, legalRefs);
 }

@@ -1,4 +1,4 @@
-import { createItem, type DraftOf } from '../draftItems';
+import { createItem, type MoneyItemOf } from '../moneyItems';
 import { getItemAmount } from '../items';
 import type { LegalReferenceId } from '../legalReferences';
 import {
@@ -43,7 +43,7 @@ export function calculateInss(base: Sum, tables: TaxTables): InssCalculation {
 export function createInssItem(
   calculation: InssCalculation,
   exemptionLaws: LegalReferenceId[] = [],
-): DraftOf<'inss'> {
+): MoneyItemOf<'inss'> {
   return createItem('inss', 'deduction', getItemAmount(calculation), calculation, [
     'law8212:20',
     ...exemptionLaws,

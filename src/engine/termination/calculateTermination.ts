@@ -1,7 +1,7 @@
 import type { TerminationBreakdown } from '../breakdown';
 import { createReasonEligibility } from '../calculators/unemployment';
 import { calculateFamilyAllowance } from '../commonItems';
-import { calculateTotals, createItemSum, getDraftAmount, sumItems } from '../draftItems';
+import { calculateTotals, createItemSum, getItemMoney, sumItems } from '../moneyItems';
 import type { TerminationInput } from '../input';
 import {
   parseMoney,
@@ -65,7 +65,7 @@ export function calculateTermination(input: TerminationInput): TerminationBreakd
   const capped = capDeductions(uncappedDeductions, sumItems(employerEarnings));
   const fgts = calculateFgtsItems(context, {
     finalMonth: sumItems(finalMonthItems),
-    notice: getDraftAmount(noticePay),
+    notice: getItemMoney(noticePay),
     thirteenth: subtractDownToZero(
       sumItems(thirteenthItems),
       parseOptionalMoney(getThirteenthAdvance(input)),

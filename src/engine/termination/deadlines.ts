@@ -1,6 +1,6 @@
 import type { TerminationDeadlines } from '../breakdown';
 import { addDays, addYears } from '../calendar/isoDate';
-import { createItem, type DraftOf } from '../draftItems';
+import { createItem, type MoneyItemOf } from '../moneyItems';
 import type { IsoDate } from '../input';
 import type { TerminationContext } from './context';
 
@@ -24,7 +24,7 @@ export function calculateDeadlines(endDate: IsoDate): TerminationDeadlines {
 export function calculateLatePaymentFine(
   { input: { paymentDate }, facts: { remuneration }, monthlyPay }: TerminationContext,
   deadline: IsoDate,
-): DraftOf<'latePaymentFine'> | undefined {
+): MoneyItemOf<'latePaymentFine'> | undefined {
   if (paymentDate === undefined || paymentDate <= deadline) return undefined;
   return createItem(
     'latePaymentFine',

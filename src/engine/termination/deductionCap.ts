@@ -1,4 +1,4 @@
-import type { DraftItem } from '../draftItems';
+import type { MoneyItem } from '../moneyItems';
 import {
   addMoney,
   exceedsMoney,
@@ -9,14 +9,14 @@ import {
 } from '../money';
 
 interface CappedDeductions {
-  items: DraftItem[];
+  items: MoneyItem[];
   /** The part of the deductions that the earnings could not cover. */
   uncoveredAmount: Money;
 }
 
 /** Limits each deduction, in order, to what is left of `earnings`. */
-export function capDeductions(deductions: DraftItem[], earnings: Money): CappedDeductions {
-  const items: DraftItem[] = [];
+export function capDeductions(deductions: MoneyItem[], earnings: Money): CappedDeductions {
+  const items: MoneyItem[] = [];
   let remainder = earnings;
   let uncoveredAmount = ZERO_MONEY;
   for (const item of deductions) {

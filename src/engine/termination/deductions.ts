@@ -1,5 +1,5 @@
 import { createEnteredDeduction } from '../commonItems';
-import { createItem, createItemSum, type DraftItem, type OptionalItem } from '../draftItems';
+import { createItem, createItemSum, type MoneyItem, type OptionalItem } from '../moneyItems';
 import type { DecimalString, TerminationInput } from '../input';
 import { getItemAmount } from '../items';
 import { subtractDownToZero, ZERO_AMOUNT } from '../money';
@@ -17,7 +17,7 @@ export function getThirteenthAdvance(input: TerminationInput): DecimalString | u
 }
 
 /** The references exempt notice, vacation and indemnities from each tax. */
-function listFinalMonthTaxes(context: TerminationContext, income: Sum): DraftItem[] {
+function listFinalMonthTaxes(context: TerminationContext, income: Sum): MoneyItem[] {
   const { dependents, alimony } = context.input;
   const { inss, incomeTax } = calculatePayrollTaxes(
     { income, dependents, alimony },
@@ -45,7 +45,7 @@ function calculateThirteenthTaxes(
 function listThirteenthTaxes(
   context: TerminationContext,
   { earned, onNotice }: ThirteenthItems,
-): DraftItem[] {
+): MoneyItem[] {
   if (!earned) return [];
   const { inss, incomeTax } = calculateThirteenthTaxes(context, [earned, onNotice]);
   const paid = context.input.isThirteenthPaid
@@ -74,7 +74,7 @@ export function listDeductions(
   context: TerminationContext,
   finalMonthIncome: Sum,
   thirteenth: ThirteenthItems,
-): DraftItem[] {
+): MoneyItem[] {
   const { input } = context;
   return [
     ...listFinalMonthTaxes(context, finalMonthIncome),

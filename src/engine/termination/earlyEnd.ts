@@ -1,9 +1,10 @@
 import { countDaysBetween } from '../calendar/isoDate';
-import { createItem, type DraftOf } from '../draftItems';
+import { createItem, type MoneyItemOf } from '../moneyItems';
 import { calculateHalfPayForDays } from '../remuneration';
 import type { TerminationContext } from './context';
 
-type EarlyEndItem = DraftOf<'earlyTerminationIndemnity'> | DraftOf<'earlyTerminationLiabilityCap'>;
+type EarlyEndItem =
+  MoneyItemOf<'earlyTerminationIndemnity'> | MoneyItemOf<'earlyTerminationLiabilityCap'>;
 
 /**
  * Half the pay for the rest of a fixed term. The employer owes it (CLT art. 479), or may claim at

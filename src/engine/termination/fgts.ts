@@ -1,10 +1,10 @@
 import {
   createItem,
   createSum,
-  getDraftAmount,
-  type DraftOf,
+  getItemMoney,
+  type MoneyItemOf,
   type OptionalItem,
-} from '../draftItems';
+} from '../moneyItems';
 import { applyPercent, parseMoney, sumMoney, toDecimalString, type Money } from '../money';
 import type { TerminationContext } from './context';
 
@@ -20,11 +20,11 @@ interface DepositBases {
 }
 
 interface FgtsItems {
-  fine: DraftOf<'fgtsFine'>;
+  fine: MoneyItemOf<'fgtsFine'>;
   infoItems: OptionalItem[];
 }
 
-function estimateBalance({ facts, monthlyPay }: TerminationContext): DraftOf<'fgtsEstimate'> {
+function estimateBalance({ facts, monthlyPay }: TerminationContext): MoneyItemOf<'fgtsEstimate'> {
   const { remuneration, serviceMonths } = facts;
   return createItem(
     'fgtsEstimate',
@@ -36,7 +36,10 @@ function estimateBalance({ facts, monthlyPay }: TerminationContext): DraftOf<'fg
 }
 
 /** Lei 8.036 art. 18 §1. */
-function calculateFine({ input, rules }: TerminationContext, balance: Money): DraftOf<'fgtsFine'> {
+function calculateFine(
+  { input, rules }: TerminationContext,
+  balance: Money,
+): MoneyItemOf<'fgtsFine'> {
   const percent = rules.finePercent;
   const isBalanceEstimated = input.fgtsBalance === undefined;
   return createItem(
@@ -52,7 +55,7 @@ function calculateFine({ input, rules }: TerminationContext, balance: Money): Dr
 function calculateDeposit(
   { input }: TerminationContext,
   { finalMonth, notice, thirteenth }: DepositBases,
-): DraftOf<'fgtsDeposit'> {
+): MoneyItemOf<'fgtsDeposit'> {
   const isBalanceEstimated = input.fgtsBalance === undefined;
   const terms = isBalanceEstimated ? [notice, thirteenth] : [finalMonth, notice, thirteenth];
   return createItem(
@@ -66,8 +69,8 @@ function calculateDeposit(
 
 function calculateFineOnDeposit(
   { rules }: TerminationContext,
-  deposit: DraftOf<'fgtsDeposit'>,
-): DraftOf<'fgtsFineOnDeposit'> {
+  deposit: MoneyItemOf<'fgtsDeposit'>,
+): MoneyItemOf<'fgtsFineOnDeposit'> {
   const percent = rules.finePercent;
   return createItem(
     'fgtsFineOnDeposit',
@@ -83,7 +86,7 @@ function calculateWithdrawal(
   { input, rules }: TerminationContext,
   deposits: Money[],
   fines: Money[],
-): DraftOf<'fgtsWithdrawal'> | undefined {
+): MoneyItemOf<'fgtsWithdrawal'> | undefined {
   const percent = rules.withdrawalPercent;
   if (percent === 0) return undefined;
   const hasBirthdayWithdrawal = input.hasBirthdayWithdrawal ?? false;
@@ -100,7 +103,7 @@ function calculateWithdrawal(
 export function calculateFgtsItems(context: TerminationContext, bases: DepositBases): FgtsItems {
   const { fgtsBalance } = context.input;
   const estimate = fgtsBalance === undefined ? estimateBalance(context) : undefined;
-  const balance = fgtsBalance === undefined ? getDraftAmount(estimate) : parseMoney(fgtsBalance);
+  const balance = fgtsBalance === undefined ? getItemMoney(estimate) : parseMoney(fgtsBalance);
   const fine = calculateFine(context, balance);
   const deposit = calculateDeposit(context, bases);
   const fineOnDeposit = calculateFineOnDeposit(context, deposit);

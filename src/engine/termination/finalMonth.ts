@@ -5,7 +5,7 @@ import {
   getMonth,
   getYear,
 } from '../calendar/isoDate';
-import { createItem, type DraftItem, type DraftOf } from '../draftItems';
+import { createItem, type MoneyItem, type MoneyItemOf } from '../moneyItems';
 import type { TerminationInput } from '../input';
 import { getItemAmount } from '../items';
 import {
@@ -55,7 +55,7 @@ export function countBalanceDays(input: TerminationInput): BalanceDays {
 }
 
 /** CLT arts. 64 and 459. */
-function calculateSalaryBalance({ facts }: TerminationContext): DraftOf<'salaryBalance'> {
+function calculateSalaryBalance({ facts }: TerminationContext): MoneyItemOf<'salaryBalance'> {
   const { salary } = facts.remuneration;
   const days = facts.balanceDays;
   const amount = calculatePayForDays(parseMoney(salary), days.paidDays);
@@ -65,20 +65,20 @@ function calculateSalaryBalance({ facts }: TerminationContext): DraftOf<'salaryB
 function calculateExtraPayBalance(
   extraPay: ExtraPay,
   days: BalanceDays,
-): DraftOf<'extraPayBalance'> {
+): MoneyItemOf<'extraPayBalance'> {
   const amount = calculatePayForDays(getItemAmount(extraPay), days.paidDays);
   const legalRef = extraPay.type === 'hazard' ? 'clt:192' : 'clt:193';
   return createItem('extraPayBalance', 'earning', amount, { extraPay, days }, [legalRef]);
 }
 
 /** CLT art. 457. */
-function createFinalMonthExtras({ input }: TerminationContext): DraftOf<'finalMonthExtras'> {
+function createFinalMonthExtras({ input }: TerminationContext): MoneyItemOf<'finalMonthExtras'> {
   const amount = parseOptionalMoney(input.finalMonthExtras);
   return createItem('finalMonthExtras', 'earning', amount, {}, ['clt:457']);
 }
 
 /** The pay for the final month, which is taxed as one income. */
-export function listFinalMonthItems(context: TerminationContext): DraftItem[] {
+export function listFinalMonthItems(context: TerminationContext): MoneyItem[] {
   const { extraPay, balanceDays } = context.facts;
   return [
     calculateSalaryBalance(context),

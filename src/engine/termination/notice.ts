@@ -1,4 +1,4 @@
-import { createItem, type DraftOf } from '../draftItems';
+import { createItem, type MoneyItemOf } from '../moneyItems';
 import type { TerminationInput } from '../input';
 import type { LegalReferenceId } from '../legalReferences';
 import { parseMoney } from '../money';
@@ -49,7 +49,7 @@ export function calculateNoticePay({
   facts,
   monthlyPay,
   rules,
-}: TerminationContext): DraftOf<'noticePay'> | undefined {
+}: TerminationContext): MoneyItemOf<'noticePay'> | undefined {
   const { remuneration, completedYears, noticeDays, paidNoticeDays } = facts;
   if (paidNoticeDays === 0) return undefined;
   const isHalved = rules.notice === 'half';
@@ -79,7 +79,7 @@ export function calculateNoticeDeduction({
   input,
   facts,
   rules,
-}: TerminationContext): DraftOf<'noticeDeduction'> | undefined {
+}: TerminationContext): MoneyItemOf<'noticeDeduction'> | undefined {
   if (rules.notice !== 'owed' || input.isNoticeDeducted === false) return undefined;
   const { salary } = facts.remuneration;
   const workedDays = countWorkedNoticeDays(input);

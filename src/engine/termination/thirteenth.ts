@@ -8,15 +8,15 @@ import {
 } from '../calendar/isoDate';
 import { MINIMUM_DAYS_PER_MONTH } from '../calendar/serviceLength';
 import { calculateThirteenthSalary } from '../commonItems';
-import { createItem, type DraftOf } from '../draftItems';
+import { createItem, type MoneyItemOf } from '../moneyItems';
 import type { IsoDate, TerminationInput } from '../input';
 import { calculatePayForTwelfths } from '../remuneration';
 import type { TerminationContext } from './context';
 
 export interface ThirteenthItems {
   /** With `isThirteenthPaid`, this is the part that was paid before the termination. */
-  earned?: DraftOf<'thirteenthSalary'>;
-  onNotice?: DraftOf<'thirteenthOnNotice'>;
+  earned?: MoneyItemOf<'thirteenthSalary'>;
+  onNotice?: MoneyItemOf<'thirteenthOnNotice'>;
 }
 
 function getStartDate({ hireDate, endDate }: TerminationInput): IsoDate {
@@ -45,7 +45,7 @@ export function countThirteenthMonths(input: TerminationInput, lastDate: IsoDate
 function calculateThirteenthOnNotice(
   { facts, monthlyPay }: TerminationContext,
   offset: number,
-): DraftOf<'thirteenthOnNotice'> {
+): MoneyItemOf<'thirteenthOnNotice'> {
   const { remuneration, projectedEnd, thirteenthMonthsOnNotice: count } = facts;
   return createItem(
     'thirteenthOnNotice',

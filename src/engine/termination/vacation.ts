@@ -2,7 +2,7 @@ import { monthsInYear } from 'date-fns/constants';
 
 import { addYears, getMonth } from '../calendar/isoDate';
 import { calculateVacationThird } from '../commonItems';
-import { createItem, type DraftOf, type OptionalItem } from '../draftItems';
+import { createItem, type MoneyItemOf, type OptionalItem } from '../moneyItems';
 import type { IsoDate } from '../input';
 import type { LegalReferenceId } from '../legalReferences';
 import { prorateMoney, type Money } from '../money';
@@ -40,7 +40,7 @@ function calculateProportionalPay(monthlyPay: Money, monthDayProduct: number): M
 }
 
 /** CLT art. 146: completed periods are paid under every reason. */
-function calculateAccruedVacation(context: TerminationContext): DraftOf<'accruedVacation'> {
+function calculateAccruedVacation(context: TerminationContext): MoneyItemOf<'accruedVacation'> {
   const { remuneration, completesVacationPeriod } = context.facts;
   const { accruedVacationPeriods: periodCount, usedVacationDays: usedDays = 0 } = context.input;
   const finalPeriodDays = completesVacationPeriod ? getEntitledDays(context) : undefined;
@@ -57,7 +57,7 @@ function calculateAccruedVacation(context: TerminationContext): DraftOf<'accrued
 /** CLT arts. 134 and 137: every period but the newest is past its deadline, so it is paid again. */
 function calculateOverdueVacation(
   context: TerminationContext,
-): DraftOf<'overdueVacation'> | undefined {
+): MoneyItemOf<'overdueVacation'> | undefined {
   const { input, facts } = context;
   const { remuneration, completesVacationPeriod } = facts;
   const periodCount = input.accruedVacationPeriods - (completesVacationPeriod ? 0 : 1);
@@ -76,7 +76,7 @@ function calculateOverdueVacation(
 /** CLT arts. 146 and 147; Súmula 261 TST. */
 function calculateProportionalVacation(
   context: TerminationContext,
-): DraftOf<'proportionalVacation'> {
+): MoneyItemOf<'proportionalVacation'> {
   const { remuneration, vacationMonths: count } = context.facts;
   const entitledDays = getEntitledDays(context);
   const periodStart = getPeriodStart(context);
@@ -93,7 +93,7 @@ function calculateProportionalVacation(
 /** CLT art. 487 §1. Absences do not reduce the months projected into the next period. */
 function calculateVacationOnNotice(
   context: TerminationContext,
-): DraftOf<'vacationOnNotice'> | undefined {
+): MoneyItemOf<'vacationOnNotice'> | undefined {
   const { facts } = context;
   const { remuneration, projectedEnd, vacationMonths, vacationMonthsOnNotice: count } = facts;
   if (count === 0) return undefined;

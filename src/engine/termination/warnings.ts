@@ -1,7 +1,7 @@
 import type { Warning } from '../breakdown';
 import { countDaysBetween } from '../calendar/isoDate';
 import { listCommonWarnings } from '../commonWarnings';
-import { sumItems, type DraftItem } from '../draftItems';
+import { sumItems, type MoneyItem } from '../moneyItems';
 import { exceedsMoney, isZeroMoney, toDecimalString, type Money } from '../money';
 import type { TerminationContext } from './context';
 import { BASE_NOTICE_DAYS } from './notice';
@@ -23,7 +23,7 @@ function listContractWarnings({ input, rules }: TerminationContext): Warning[] {
 /** CLT art. 477 §5: offsets are limited to one remuneration. */
 function listOffsetWarnings(
   { facts, monthlyPay }: TerminationContext,
-  deductions: DraftItem[],
+  deductions: MoneyItem[],
 ): Warning[] {
   const remuneration = facts.remuneration.total;
   const offsets = sumItems(
@@ -36,7 +36,7 @@ function listOffsetWarnings(
 
 export function listTerminationWarnings(
   context: TerminationContext,
-  uncappedDeductions: DraftItem[],
+  uncappedDeductions: MoneyItem[],
   uncoveredAmount: Money,
 ): Warning[] {
   const { input, tables } = context;
