@@ -216,6 +216,15 @@ describe('a failed write', () => {
     expect(await AsyncStorage.getItem(getCheckKey(FIRST.id, CHECK.id))).toBeNull();
   });
 
+  test('of a new label leaves the old one in the iOS manifest', async () => {
+    const getState = await launchWithFirstEntry();
+    jest.mocked(AsyncStorage.setItem).mockImplementationOnce(failManifestWrite);
+
+    await expect(getState().renameEntry(getState().entries[0]!, 'Renamed')).rejects.toThrow();
+
+    expect(await listLabelsAfterRelaunch()).toEqual(['First']);
+  });
+
   test('of a new label keeps the entry', async () => {
     const getState = await launchWithFirstEntry();
     jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('Failed to write value.'));

@@ -43,15 +43,19 @@ async function readTexts(keys: string[]): Promise<(string | null)[]> {
 }
 
 /**
- * On iOS, a key whose write failed stays in AsyncStorage's in-memory manifest, and a retry would
- * take it for saved. A new key is therefore removed after a failure.
+ * On iOS, a text whose write failed stays in AsyncStorage's in-memory manifest, and a retry would
+ * take it for saved. A failure therefore puts back what the key held before.
  */
 async function writeRecord(key: string, data: unknown): Promise<void> {
-  const isNewKey = (await AsyncStorage.getItem(key)) === null;
+  const previousText = await AsyncStorage.getItem(key);
   try {
     await AsyncStorage.setItem(key, serializeRecord(data));
   } catch (error) {
-    if (isNewKey) await AsyncStorage.removeItem(key).catch(() => undefined);
+    const rollback =
+      previousText === null
+        ? AsyncStorage.removeItem(key)
+        : AsyncStorage.setItem(key, previousText);
+    await rollback.catch(() => undefined);
     throw error;
   }
 }
