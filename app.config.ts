@@ -2,7 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 
 const APPLICATION_ID = 'br.com.acertocerto.app';
 /** Both stores need a higher number for each upload. The version comes from package.json. */
-const BUILD_NUMBER = 1;
+const BUILD_NUMBER = 2;
 const BRAND_COLOR = '#0088CE';
 const DARK_SPLASH_COLOR = '#0B3550';
 /** The `primary` color of each palette. */

@@ -6,6 +6,14 @@
 const INTEGER_FLAG = 1;
 const LAYER_LEARNING_RATE_FLAG = 64;
 const LSTM_GATE_COUNT = 4;
+// Sizes and offsets in bytes.
+/** Two booleans, the flags, and the numbers of inputs, outputs and weights. */
+const LAYER_HEADER_SIZE = 18;
+const FLAGS_OFFSET = 2;
+/** Batch, height, width, depth and loss type. */
+const INPUT_SHAPE_SIZE = 20;
+const HEIGHT_OFFSET = 4;
+const WINDOW_SIZE = 8;
 
 /** Rewrites the `.lstm` file `source` with floating-point weights, for lines of `lineHeight` pixels. */
 export function convertToFloat(source: Buffer, lineHeight: number): Buffer {
@@ -39,16 +47,16 @@ export function convertToFloat(source: Buffer, lineHeight: number): Buffer {
   function convertLayer(): void {
     copy(1);
     const type = copyString();
-    const flags = copy(18).readInt32LE(2);
+    const flags = copy(LAYER_HEADER_SIZE).readInt32LE(FLAGS_OFFSET);
     copyString();
     if (type === 'Input') {
-      copy(20).writeInt32LE(lineHeight, 4);
+      copy(INPUT_SHAPE_SIZE).writeInt32LE(lineHeight, HEIGHT_OFFSET);
     } else if (type === 'Convolve' || type === 'Maxpool') {
-      copy(8);
+      copy(WINDOW_SIZE);
     } else if (type === 'Tanh' || type === 'Softmax') {
       convertMatrix();
     } else if (type.endsWith('LSTM')) {
-      copy(4);
+      copyInteger();
       for (let gate = 0; gate < LSTM_GATE_COUNT; gate++) convertMatrix();
     } else {
       for (let layerCount = copyInteger(); layerCount > 0; layerCount--) convertLayer();

@@ -54,6 +54,7 @@ function prepareBaseModel(): Vocabulary {
   writeFileSync(getPath('words.txt'), listPreferredWords(vocabulary).join('\n'));
   runTool('wordlist2dawg', 'words.txt', 'base.lstm-word-dawg', 'base.lstm-unicharset');
   rewriteFile('base.lstm', (network) => convertToFloat(network, LINE_HEIGHT));
+  // The output layer is trained anew, so two unused characters can give way to needed ones.
   rewriteFile('base.lstm-unicharset', (characters) =>
     characters.toString().replaceAll('£', '§').replaceAll('€', 'ª'),
   );

@@ -121,7 +121,7 @@ const DEDUCTION_MARKERS = [
   INSS,
   INCOME_TAX,
   ADVANCE,
-  /\bpensao|^desc(?:ontos?)?\b(?! sem| \S+ rem)|aviso.*(?:\bdesc|nao (?:cump|trab)|reavido)/,
+  /\bpensao|^desc(?:ontos?)?\b(?! se[mn])|aviso.*(?:\bdesc|nao (?:cump|trab)|reavido)/,
   /^faltas?\b|^dsr.*\bfaltas?\b|\b1a? parc/,
 ];
 

@@ -44,9 +44,10 @@ function splitCode(text: string): { code: string | null; label: string } {
 }
 
 function isQuantity(words: string[], index: number): boolean {
-  const isBeforeOvertimeLabel = /^horas? ext/i.test(words.slice(index + 1, index + 3).join(' '));
-  const nextWord = words[index + 1] ?? '';
-  return (UNIT.test(nextWord) || normalizeLabel(nextWord) === 'horas') && !isBeforeOvertimeLabel;
+  const nextWords = words.slice(index + 1, index + 3);
+  const nextLabel = normalizeLabel(nextWords.join(' '));
+  const isBeforeUnit = UNIT.test(nextWords[0] ?? '') || /^horas\b/.test(nextLabel);
+  return isBeforeUnit && !/^horas? ext/.test(nextLabel);
 }
 
 /** Whether a field of the form, or a total, begins at `index`. It ends a blank cell before it. */

@@ -216,6 +216,21 @@ describe('amounts', () => {
     ]);
   });
 
+  test('does not take an amount before a misread "Horas Extras" for hours', () => {
+    expect(parseValues('Saldo de salário 1.500,00 H0RAS EXTRAS 200,00')).toEqual([
+      '1500.00',
+      '200.00',
+    ]);
+  });
+
+  test('does not take a salary balance with a misread code and "faltas" for the net', () => {
+    expect(parseValues('5o Saldo de Salário (líquido de Q/falas) 900,00')).toEqual(['900.00']);
+  });
+
+  test('takes "Desconto DSR remunerado" for a deduction', () => {
+    expect(parseLines('Desconto DSR remunerado 100,00')).toMatchObject([{ section: 'deduction' }]);
+  });
+
   test('takes a minus sign for a deduction', () => {
     expect(parseItemIds('Aviso prévio 3.000,00-')).toEqual(['noticeDeduction']);
   });

@@ -14,7 +14,7 @@ const SECTION_NAME = /^(?:(?:valor )?bruto|proventos|vencimentos|descontos|deduc
 const GROSS = /\bbruto\b|provent|\bvenc|credit|verbas|vantag|rendim|ganhos/;
 const DEDUCTIONS = /deduc|\bdesc|debit/;
 /** `Saldo de salário (líquido de faltas)` and `Total FGTS` are not totals of the document. */
-const OTHER_SUBJECT = /\bsaldo de\b|pensao|faltas|quitado|fgts|\bbase\b|ferias|\bhoras\b/;
+const OTHER_SUBJECT = /^(?:\S{1,4} )?saldo de|pensao|faltas|quitado|fgts|\bbase\b|ferias|\bhoras\b/;
 
 function getTotalNames({ label, amountWords }: Pair, section?: DocumentSection): TotalName[] {
   if (OTHER_SUBJECT.test(label)) return [];

@@ -20,6 +20,11 @@ it('does not take the last dash of a leader for a minus sign', () => {
   expect(findTextBoxes([...leader, ...createWord(100, 100, 4)])).toMatchObject([{ left: 100 }]);
 });
 
+it('takes in a first digit that broke into pieces', () => {
+  const pieces = [createBox(88, 100, 6, 8), createBox(88, 112, 6, 8)];
+  expect(findTextBoxes([...pieces, ...createWord(100, 100, 4)])).toMatchObject([{ left: 88 }]);
+});
+
 it('splits a line at a wide gap', () => {
   expect(findTextBoxes([...createWord(100, 100, 4), ...createWord(250, 100, 4)])).toHaveLength(2);
 });

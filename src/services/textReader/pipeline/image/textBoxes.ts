@@ -23,6 +23,8 @@ const MAX_WORD_GAP = 1.5;
 const MIN_DASH_WIDTH = 0.25;
 const MAX_DASH_WIDTH = 1.1;
 const MAX_DASH_GAP = 1.25;
+const MIN_PIECE_HEIGHT = 0.25;
+const MAX_PIECE_GAP = 0.55;
 const MAX_DASH_OFFSET = 0.22;
 
 /** Splits a component at its emptiest row when a descender has joined two lines of text. */
@@ -71,10 +73,25 @@ function includeDashes(box: Box, dashes: Box[], rules: Rules): Box {
   return getBoundingBox([box, ...nearDashes]);
 }
 
+/** Widens `box` over a first character that is so thin that it broke into small pieces. */
+function includeBrokenStart(box: Box, pieces: Box[], rules: Rules): Box {
+  const nearPieces = pieces.filter(
+    (piece) =>
+      piece.left < box.left &&
+      box.left - piece.right < MAX_PIECE_GAP * getHeight(box) &&
+      getOverlapY(box, piece) >= getHeight(piece) - 1 &&
+      !hasVerticalRuleBetween(rules, piece, box),
+  );
+  return getBoundingBox([box, ...nearPieces]);
+}
+
 /** Chains the ink of `mask` into single-line boxes, from top to bottom. */
 export function findTextBoxes(mask: Raster, rules: Rules, textHeight: number): Box[] {
   const components = findComponents(mask);
   const dashes = findDashes(components, textHeight);
+  const pieces = components.filter(
+    (component) => getHeight(component) >= MIN_PIECE_HEIGHT * textHeight,
+  );
   const letters = components
     .filter(
       (component) =>
@@ -86,7 +103,9 @@ export function findTextBoxes(mask: Raster, rules: Rules, textHeight: number): B
   const canAppend = (run: Run<Box>, letter: Box): boolean =>
     letter.left - run.right < MAX_WORD_GAP * Math.max(textHeight, getHeight(letter)) &&
     !hasVerticalRuleBetween(rules, run.items.at(-1) ?? run, letter);
-  const runs = groupIntoRuns(letters, canAppend).map((run) => includeDashes(run, dashes, rules));
+  const runs = groupIntoRuns(letters, canAppend).map((run) =>
+    includeDashes(includeBrokenStart(run, pieces, rules), dashes, rules),
+  );
   // Two runs of one line overlap when they share a dash, or the pieces of a broken letter.
   return groupIntoRuns(runs, (run, piece) => piece.left <= run.right + 1)
     .filter((run) => getWidth(run) >= MIN_TEXT_WIDTH * textHeight)
