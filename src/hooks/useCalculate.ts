@@ -15,18 +15,18 @@ type Outcome = Pick<Calculation, 'breakdown' | 'result'>;
 export function useCalculate(): (input: CalcInput) => Calculation {
   const { getCurrentDate } = useServices();
   const language = useLanguage();
-  const last = useRef<Outcome & { key: string }>(null);
+  const lastOutcomeRef = useRef<Outcome & { key: string }>(null);
 
   return useCallback(
     (input) => {
       const computedAt = getCurrentDate().toISOString();
       const key = JSON.stringify([language, input]);
-      if (last.current?.key !== key) {
+      if (lastOutcomeRef.current?.key !== key) {
         const breakdown = calculateBreakdown(input);
         const result = explainBreakdown(breakdown, { input, language, computedAt });
-        last.current = { key, breakdown, result };
+        lastOutcomeRef.current = { key, breakdown, result };
       }
-      const { breakdown, result } = last.current;
+      const { breakdown, result } = lastOutcomeRef.current;
       return { id: randomUUID(), input, breakdown, result: { ...result, computedAt } };
     },
     [getCurrentDate, language],

@@ -57,7 +57,6 @@ export function RareTerminationFields({ isApplicable }: RareFieldsProps): ReactE
 
 function RareFieldGroups({ isApplicable }: RareFieldsProps): ReactElement {
   const { t } = useTranslation('forms');
-  const hasVacationFields = isApplicable('usedVacationDays') || isApplicable('unjustifiedAbsences');
   const hazardChoices = HAZARD_PERCENTS.map((value) => ({
     value,
     label: value === 0 ? t('none') : `${value}%`,
@@ -85,16 +84,12 @@ function RareFieldGroups({ isApplicable }: RareFieldsProps): ReactElement {
           />
         )}
       </FieldGroup>
-      {hasVacationFields && (
-        <FieldGroup legend={t('groups.vacation')}>
-          {isApplicable('usedVacationDays') && (
-            <TextField name="usedVacationDays" help={t('help.usedVacationDays')} />
-          )}
-          {isApplicable('unjustifiedAbsences') && (
-            <TextField name="unjustifiedAbsences" help={t('help.unjustifiedAbsences')} />
-          )}
-        </FieldGroup>
-      )}
+      <FieldGroup legend={t('groups.vacation')}>
+        {isApplicable('usedVacationDays') && (
+          <TextField name="usedVacationDays" help={t('help.usedVacationDays')} />
+        )}
+        <TextField name="unjustifiedAbsences" help={t('help.unjustifiedAbsences')} />
+      </FieldGroup>
       <FieldGroup legend={t('groups.advances')}>
         {isApplicable('thirteenthAdvance') && (
           <MoneyField name="thirteenthAdvance" help={t('help.thirteenthAdvance')} />
@@ -106,7 +101,7 @@ function RareFieldGroups({ isApplicable }: RareFieldsProps): ReactElement {
       </FieldGroup>
       <FieldGroup legend={t('groups.payment')}>
         <DateField name="paymentDate" hint={t('hints.paymentDate')} isLast />
-        {isApplicable('hasBirthdayWithdrawal') && <CheckboxField name="hasBirthdayWithdrawal" />}
+        <CheckboxField name="hasBirthdayWithdrawal" />
       </FieldGroup>
     </>
   );

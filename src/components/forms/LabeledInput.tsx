@@ -1,7 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, SPACING } from '../../constants/spacing';
+import { useInputFocus } from '../../hooks/useInputFocus';
 import { AppText } from '../layouts/AppText';
 import { INPUT_MAX_FONT_SCALE } from './AppTextInput';
 import { FloatingLabel, LABEL_OFFSET, LABELED_INPUT_HEIGHT } from './FloatingLabel';
@@ -20,7 +21,7 @@ export function LabeledInput({
   onBlur,
   ...inputProps
 }: LabeledInputProps): ReactElement {
-  const [isFocused, setIsFocused] = useState(false);
+  const [isFocused, focusHandlers] = useInputFocus({ onFocus, onBlur });
   const validColor = isFocused ? 'primary' : 'secondaryText';
   const labelColor = inputProps.error ? 'error' : validColor;
   return (
@@ -29,14 +30,7 @@ export function LabeledInput({
         {...inputProps}
         aria-label={label}
         placeholder={isFocused ? placeholder : undefined}
-        onFocus={(event) => {
-          setIsFocused(true);
-          onFocus?.(event);
-        }}
-        onBlur={(event) => {
-          setIsFocused(false);
-          onBlur?.(event);
-        }}
+        {...focusHandlers}
         background={background}
         style={styles.input}
       />

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   StyleSheet,
@@ -14,6 +14,7 @@ import type { Palette } from '../../constants/palette';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/spacing';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { useColorStyles } from '../../hooks/useColorStyles';
+import { useInputFocus } from '../../hooks/useInputFocus';
 import { AppIconButton } from '../layouts/AppIconButton';
 import { AppTextInput } from './AppTextInput';
 
@@ -50,7 +51,7 @@ export function OutlinedInput({
   const { t } = useTranslation('forms');
   const { colors } = useAppTheme();
   const { fills } = useColorStyles();
-  const [isFocused, setIsFocused] = useState(false);
+  const [isFocused, focusHandlers] = useInputFocus({ onFocus, onBlur });
   const validColor = isFocused ? colors.primary : colors.outline;
   const border = { borderColor: error ? colors.error : validColor };
   const returnKeyLabel = t(
@@ -64,14 +65,7 @@ export function OutlinedInput({
       <AppTextInput
         // The iOS number pad has no return key, and the button that replaces it defaults to English.
         inputAccessoryViewButtonLabel={returnKeyLabel}
-        onFocus={(event) => {
-          setIsFocused(true);
-          onFocus?.(event);
-        }}
-        onBlur={(event) => {
-          setIsFocused(false);
-          onBlur?.(event);
-        }}
+        {...focusHandlers}
         style={[styles.input, action && styles.besideAction, contentStyle]}
         {...inputProps}
       />

@@ -6,6 +6,7 @@ import { KeyboardController } from 'react-native-keyboard-controller';
 
 import type { FormValues, TextFieldName } from '../../forms/formValues';
 import { useFieldError } from '../../hooks/useFieldError';
+import { useInputFocus } from '../../hooks/useInputFocus';
 import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { HelpDialog } from '../modals/HelpDialog';
 import { FieldMessage } from './FieldMessage';
@@ -46,7 +47,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { t } = useTranslation('forms');
   const { field, fieldState } = useController<FormValues, TextFieldName>({ name });
-  const [isFocused, setIsFocused] = useState(false);
+  const [isFocused, focusHandlers] = useInputFocus({ onBlur: handleBlur });
   const [isHelpOpen, setIsHelpOpen] = useState(false);
   const currentError = useFieldError(name);
   const isErrorVisible = fieldState.isTouched || (!isFocused && field.value !== '');
@@ -67,7 +68,6 @@ export function TextField({
       field.onChange(normalizeText(field.value));
     }
     field.onBlur();
-    setIsFocused(false);
   }
 
   return (
@@ -83,8 +83,7 @@ export function TextField({
         submitBehavior="submit"
         action={action ?? (help === undefined ? undefined : helpAction)}
         onChangeText={(text) => field.onChange(maskText ? maskText(text) : text)}
-        onFocus={() => setIsFocused(true)}
-        onBlur={handleBlur}
+        {...focusHandlers}
         onSubmitEditing={() =>
           isLast ? Keyboard.dismiss() : KeyboardController.setFocusTo('next')
         }

@@ -1,4 +1,11 @@
-import { useCallback, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 
@@ -42,9 +49,11 @@ export function EntryList({ entries, query }: EntryListProps): ReactElement {
 
   const { height } = useWindowDimensions();
   const firstScreenRowCount = Math.ceil((height - BARS_HEIGHT) / MIN_ROW_HEIGHT);
-  const list = useRef<FlatList>(null);
+  const listRef = useRef<FlatList>(null);
+  // Only a new query puts the list at its top, where the first rows are the visible ones.
+  const isQueryNew = useDeferredValue(query) !== query;
 
-  useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
+  useLayoutEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
 
   const runAction = useCallback(
     (action: EntryAction) =>
@@ -55,7 +64,7 @@ export function EntryList({ entries, query }: EntryListProps): ReactElement {
   return (
     <>
       <FlatList
-        ref={list}
+        ref={listRef}
         data={entries}
         // By index, so that a search updates the mounted cards instead of replacing them.
         keyExtractor={(_entry, index) => String(index)}
@@ -66,7 +75,7 @@ export function EntryList({ entries, query }: EntryListProps): ReactElement {
         keyboardDismissMode="on-drag"
         ListHeaderComponent={UnreadableEntriesNotice}
         renderItem={({ item, index }) => (
-          <DeferredUpdate isUrgent={index < firstScreenRowCount}>
+          <DeferredUpdate isUrgent={!isQueryNew || index < firstScreenRowCount}>
             <ContentColumn style={styles.cell}>
               {isFirstOfMonth(item, entries[index - 1]) && (
                 <SectionTitle>

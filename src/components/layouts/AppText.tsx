@@ -1,4 +1,4 @@
-import { Children, memo, type ReactElement } from 'react';
+import { Children, memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import type { Palette } from '../../constants/palette';
@@ -11,6 +11,9 @@ interface AppTextProps extends TextProps {
   color?: keyof Palette;
 }
 
+const bindText = (child: ReactNode): ReactNode =>
+  typeof child === 'string' ? bindSymbols(child) : child;
+
 /** Text in a Material type style and a palette color. It never breaks a line after "R$". */
 export const AppText = memo(function AppText({
   color = 'text',
@@ -22,11 +25,7 @@ export const AppText = memo(function AppText({
   const { textColors } = useColorStyles();
   return (
     <Text style={[variantStyles[variant], textColors[color], style]} {...textProps}>
-      {typeof children === 'string'
-        ? bindSymbols(children)
-        : Children.map(children, (child) =>
-            typeof child === 'string' ? bindSymbols(child) : child,
-          )}
+      {Array.isArray(children) ? Children.map(children, bindText) : bindText(children)}
     </Text>
   );
 });
