@@ -7,7 +7,8 @@ import { type SegmentedPage, segmentPage } from '../image/segmentPage';
 import { cropLine, TEXT_STYLE } from './lineImage';
 import type { RecognizeLine } from './recognizer';
 
-const SAMPLE_COUNT = 6;
+/** Enough that a few boxes of dashes or signatures do not decide. */
+const SAMPLE_COUNT = 12;
 /** Long enough to hold a word or two, short enough to read quickly. */
 const SAMPLE_ASPECT_RATIO = 9;
 /** Equal margins, so that a sample is framed the same way up and upside down. */
