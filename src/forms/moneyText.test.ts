@@ -1,4 +1,4 @@
-import { isKeystroke, maskTypedMoney, parseMoneyText } from './moneyText';
+import { isInnerEdit, isKeystroke, maskTypedMoney, parseMoneyText } from './moneyText';
 
 describe('parseMoneyText', () => {
   it.each([
@@ -12,6 +12,8 @@ describe('parseMoneyText', () => {
     ['3000.50', '3000.50'],
     ['3,000.50', '3000.50'],
     ['0,07', '0.07'],
+    ['R$ 3.2500,00', '32500.00'],
+    ['R$ ,50', '0.50'],
   ])('reads %j as %s', (text, expected) => {
     expect(parseMoneyText(text)).toBe(expected);
   });
@@ -43,6 +45,20 @@ describe('maskTypedMoney', () => {
 
   it('clears when the last digit is deleted', () => {
     expect(maskTypedMoney('R$ 0,03', 'R$ 0,0')).toBe('');
+  });
+});
+
+describe('isInnerEdit', () => {
+  it('accepts a digit deleted from the reais', () => {
+    expect(isInnerEdit('R$ 3.200,00', 'R$ 3.00,00')).toBe(true);
+  });
+
+  it('rejects a digit deleted from the end', () => {
+    expect(isInnerEdit('R$ 3.200,00', 'R$ 3.200,0')).toBe(false);
+  });
+
+  it('rejects a deleted comma', () => {
+    expect(isInnerEdit('R$ 3.200,00', 'R$ 3.20000')).toBe(false);
   });
 });
 

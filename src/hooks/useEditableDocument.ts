@@ -14,6 +14,7 @@ export interface EditableLine extends Omit<ParsedLine, 'value'> {
   id: number;
   /** As the user sees it. Blank when unreadable or not typed yet. */
   valueText: string;
+  hasReadValue: boolean;
 }
 
 export interface EditableDocument {
@@ -30,7 +31,12 @@ export interface EditableDocument {
 }
 
 function toEditableLine({ value, ...line }: ParsedLine, id: number): EditableLine {
-  return { ...line, id, valueText: value === null ? '' : formatMoney(value) };
+  return {
+    ...line,
+    id,
+    hasReadValue: value !== null,
+    valueText: value === null ? '' : formatMoney(value),
+  };
 }
 
 function toParsedLine({

@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 
 import {
+  isInnerEdit,
   isKeystroke,
   maskTypedMoney,
   normalizeMoneyText,
@@ -13,6 +14,8 @@ export function useMoneyMask(displayedText: string): (nativeText: string) => str
   const lastTypedText = useRef<string | null>(null);
 
   return (nativeText) => {
+    // Rewriting the text would move the caret, and the next digit would land among the centavos.
+    if (isInnerEdit(displayedText, nativeText)) return nativeText;
     const isEditingAmount = displayedText === '' || parseMoneyText(displayedText) !== undefined;
     const isTyped =
       nativeText.length <= 1 ||

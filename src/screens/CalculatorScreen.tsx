@@ -1,4 +1,4 @@
-import type { ComponentType, ReactElement } from 'react';
+import { useState, type ComponentType, type ReactElement } from 'react';
 
 import { NetSalaryForm } from '../components/calculators/NetSalaryForm';
 import { OvertimeForm } from '../components/calculators/OvertimeForm';
@@ -13,6 +13,7 @@ import { CalculatorFormProvider } from '../components/forms/CalculatorFormProvid
 import { ScreenLayout } from '../components/layouts/ScreenLayout';
 import { ScrollContent } from '../components/layouts/ScrollContent';
 import type { ScreenProps } from '../constants/routes';
+import { useStores } from '../contexts/AppContext';
 import { isTerminationCalculation } from '../documents';
 import type { CalculatorType } from '../engine';
 import type { Calculation } from '../explanation';
@@ -30,9 +31,14 @@ const FORMS: Record<CalculatorType, ComponentType> = {
 export function CalculatorScreen({ route }: ScreenProps<'Calculator'>): ReactElement {
   const { type, prefill, reading, isEditing } = route.params;
   const navigation = useAppNavigation();
+  const { snackbar } = useStores();
+  // As a key, it returns a cleared form to its top.
+  const [clearCount, setClearCount] = useState(0);
   const Form = FORMS[type];
 
   function showResult(calculation: Calculation): void {
+    // A "saved" message about the previous result must not show over this one.
+    snackbar.getState().dismiss();
     if (reading && isTerminationCalculation(calculation)) {
       navigation.navigate('DocumentComparison', { calculation, reading });
     } else {
@@ -43,10 +49,10 @@ export function CalculatorScreen({ route }: ScreenProps<'Calculator'>): ReactEle
   return (
     <CalculatorFormProvider type={type} prefill={prefill}>
       <ScreenLayout
-        appBar={<CalculatorAppBar type={type} />}
+        appBar={<CalculatorAppBar type={type} onClear={() => setClearCount(clearCount + 1)} />}
         footer={<CalculateBar onSubmit={showResult} />}
       >
-        <ScrollContent hasInputs>
+        <ScrollContent key={clearCount} hasInputs>
           {reading && <PrefillNotice contract={reading.document.contract} isEditing={isEditing} />}
           <Form />
         </ScrollContent>

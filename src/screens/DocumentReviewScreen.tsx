@@ -12,7 +12,12 @@ import { StepIndicator } from '../components/documents/StepIndicator';
 import { TotalsNotice } from '../components/documents/TotalsNotice';
 import { ScrollContent } from '../components/layouts/ScrollContent';
 import type { ScreenProps } from '../constants/routes';
-import { createContractPrefill, listExpectedMappings, type LineMapping } from '../documents';
+import {
+  createContractPrefill,
+  listExpectedMappings,
+  type LineMapping,
+  type ParsedDocument,
+} from '../documents';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useEditableDocument } from '../hooks/useEditableDocument';
 
@@ -23,6 +28,8 @@ export function DocumentReviewScreen({ route }: ScreenProps<'DocumentReview'>): 
   const editor = useEditableDocument(route.params.document);
   const [shouldFocusNewLine, setShouldFocusNewLine] = useState(false);
   const { document } = editor;
+  // The totals notice waits while a value is typed: a change in its height would move the input.
+  const [documentAtFocus, setDocumentAtFocus] = useState<ParsedDocument | null>(null);
   const mode = source === 'manual' ? 'manual' : 'read';
   const chooseAgain = (): void => navigation.goBack();
 
@@ -58,7 +65,7 @@ export function DocumentReviewScreen({ route }: ScreenProps<'DocumentReview'>): 
         <StepHeading title={t(`review.${mode}.title`)} hint={t(`review.${mode}.hint`)} />
         {mode === 'read' && (
           <TotalsNotice
-            document={document}
+            document={documentAtFocus ?? document}
             onRetake={source === 'photo' ? chooseAgain : undefined}
             onDiscardTotals={editor.discardTotals}
           />
@@ -70,7 +77,11 @@ export function DocumentReviewScreen({ route }: ScreenProps<'DocumentReview'>): 
             }
           />
         )}
-        <LineTable editor={editor} shouldFocusNewLine={shouldFocusNewLine} />
+        <LineTable
+          editor={editor}
+          shouldFocusNewLine={shouldFocusNewLine}
+          onChangeFocus={(isFocused) => setDocumentAtFocus(isFocused ? document : null)}
+        />
       </ScrollContent>
       <DiscardGuard isEdited={editor.isEdited} />
     </DocumentCheckLayout>

@@ -1,5 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
 
+import { i18n } from '../../src/locales/i18n';
 import {
   calculateSample,
   fillFields,
@@ -28,6 +29,29 @@ test('termination, typed key by key', async ({ page }) => {
 
   await expectNetTotal(page, 'R$ 10.337,64');
   await expect(page.getByText('R$ 3.000,00 ÷ 30 × 36 dias = R$ 3.600,00')).toBeVisible();
+});
+
+test('a digit is corrected in the middle of an amount', async ({ page }) => {
+  await openCalculator(page, 'termination');
+  const salary = getField(page, 'monthlySalary');
+  await salary.pressSequentially('320000');
+  for (let step = 0; step < '00,00'.length; step++) await salary.press('ArrowLeft');
+
+  await salary.press('Backspace');
+  await salary.press('5');
+
+  await expect(salary).toHaveValue(/^R\$\s3\.500,00$/);
+});
+
+test('a cleared form returns to its top', async ({ page }) => {
+  await openCalculator(page, 'termination');
+  await getButton(page, 'Adicionais').click();
+  await getField(page, 'paymentDate').fill('20/06/2026');
+
+  await getButton(page, 'Novo cálculo').click();
+  await page.getByRole('button', { name: i18n.t('forms:clear.confirm'), exact: true }).click();
+
+  await expect(getField(page, 'hireDate')).toBeInViewport();
 });
 
 test('unemployment insurance on a second request', async ({ page }) => {

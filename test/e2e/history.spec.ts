@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { createSummaryRecords, FORMAT_ONE_RECORDS } from '../support/historyRecords';
+import { calculateSample, getButton } from './calculators';
 import { dragEntryLeft, openProHistory } from './history';
 
 test('a swipe deletes an entry after confirmation', async ({ page }) => {
@@ -47,6 +48,30 @@ test('a search in a scrolled list shows its first match', async ({ page }) => {
   await page.getByPlaceholder('Buscar pelo nome').fill('7');
 
   await expect(page.getByText('Cálculo 7', { exact: true })).toBeInViewport();
+});
+
+test('a search in a scrolled list keeps the focus', async ({ page }) => {
+  await openProHistory(page, createSummaryRecords(100));
+  await page.getByText('Cálculo 14', { exact: true }).scrollIntoViewIfNeeded();
+  const search = page.getByPlaceholder('Buscar pelo nome');
+
+  await search.pressSequentially('calculo', { delay: 100 });
+
+  await expect(search).toHaveValue('calculo');
+});
+
+test('a saved calculation shows although History was left with a search', async ({ page }) => {
+  await openProHistory(page, createSummaryRecords(20));
+  await page.getByPlaceholder('Buscar pelo nome').fill('17');
+  await page.getByRole('tab', { name: 'Início' }).click();
+  await calculateSample(page, 'net');
+  await getButton(page, 'Salvar').click();
+  await page.getByRole('textbox', { name: 'Nome do cálculo' }).fill('Oferta nova');
+  await page.getByRole('textbox', { name: 'Nome do cálculo' }).press('Enter');
+
+  await page.getByRole('button', { name: 'Ver', exact: true }).click();
+
+  await expect(page.getByText('Oferta nova')).toBeInViewport();
 });
 
 test('the report of a stored entry prints on A4 with every item on one page', async ({ page }) => {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { SHORT_NOTICE_FORM_LINES } from '../fixtures/documentLines';
 import { pressButton, pressControl } from '../support/actions';
@@ -32,6 +32,16 @@ describe("the document's totals", () => {
     expect(screen.getByText(CONFIRMATION)).toBeOnTheScreen();
   });
 
+  test('wait while a value is being typed', async () => {
+    await readPdf();
+    fireEvent(getField(NOTICE_FIELD), 'focus');
+    fireEvent.changeText(getField(NOTICE_FIELD), '350');
+    expect(screen.getByText(CONFIRMATION)).toBeOnTheScreen();
+
+    fireEvent(getField(NOTICE_FIELD), 'blur');
+    expect(screen.getByText(MISMATCH)).toBeOnTheScreen();
+  });
+
   test('can be set aside when they were misread', async () => {
     await readPdf(misread('8.083,33', '8.088,33'));
     await pressButton('O total foi lido errado');
@@ -55,6 +65,12 @@ describe('a line', () => {
     expect(
       screen.getByRole('button', { name: `${NOTICE_LINE}: Aviso prévio indenizado` }),
     ).toBeOnTheScreen();
+  });
+
+  test('asks for a value that the user cleared, without blaming the reader', async () => {
+    await readPdf();
+    await pasteInField(NOTICE_FIELD, '');
+    expect(screen.getByText('Digite o valor.')).toBeOnTheScreen();
   });
 
   test('takes another item from the sheet', async () => {

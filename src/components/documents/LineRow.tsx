@@ -5,6 +5,7 @@ import { TouchableRipple } from 'react-native-paper';
 
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/spacing';
 import { getLineLabel } from '../../documents';
+import { normalizeMoneyText } from '../../forms/moneyText';
 import { isValueInvalid, isValueUnread, type EditableLine } from '../../hooks/useEditableDocument';
 import { useMappingLabel } from '../../hooks/useMappingLabel';
 import { useMoneyMask } from '../../hooks/useMoneyMask';
@@ -23,6 +24,7 @@ interface LineRowProps {
   line: EditableLine;
   shouldFocus: boolean;
   onChangeValue: (valueText: string) => void;
+  onChangeFocus: (isFocused: boolean) => void;
   onPressMapping: () => void;
 }
 
@@ -31,6 +33,7 @@ export function LineRow({
   line,
   shouldFocus,
   onChangeValue,
+  onChangeFocus,
   onPressMapping,
 }: LineRowProps): ReactElement {
   const { t } = useTranslation('documentCheck');
@@ -39,8 +42,17 @@ export function LineRow({
   const itemLabel = useMappingLabel()(line);
   const readLabel = getLineLabel(line.rawText);
   const error = isValueInvalid(line) ? t('review.invalidValue') : undefined;
-  const message = isValueUnread(line) ? t('review.unreadable') : error;
+  const message = isValueUnread(line)
+    ? t(line.hasReadValue ? 'review.missingValue' : 'review.unreadable')
+    : error;
   const inputWidth = line.valueText.length < LONG_AMOUNT.length ? INPUT_WIDTH : WIDE_INPUT_WIDTH;
+
+  function handleBlur(): void {
+    const normalizedText = normalizeMoneyText(line.valueText);
+    if (normalizedText !== line.valueText) onChangeValue(normalizedText);
+    onChangeFocus(false);
+  }
+
   return (
     <View style={styles.row}>
       <View style={styles.columns}>
@@ -75,6 +87,8 @@ export function LineRow({
           keyboardType="number-pad"
           returnKeyType="done"
           onChangeText={(text) => onChangeValue(maskText(text))}
+          onFocus={() => onChangeFocus(true)}
+          onBlur={handleBlur}
           style={[styles.input, { width: inputWidth * Math.max(fontScale, 1) }]}
           contentStyle={styles.inputText}
         />

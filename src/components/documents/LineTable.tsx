@@ -15,10 +15,16 @@ interface LineTableProps {
   editor: EditableDocument;
   /** Whether a line that appears at the end takes the focus. */
   shouldFocusNewLine: boolean;
+  /** Called when a value gains or loses the focus. */
+  onChangeFocus: (isFocused: boolean) => void;
 }
 
 /** The edit table: earnings, then deductions. */
-export function LineTable({ editor, shouldFocusNewLine }: LineTableProps): ReactElement {
+export function LineTable({
+  editor,
+  shouldFocusNewLine,
+  onChangeFocus,
+}: LineTableProps): ReactElement {
   const { t } = useTranslation('documentCheck');
   const showSnackbar = useSnackbar();
   const getMappingLabel = useMappingLabel();
@@ -52,6 +58,7 @@ export function LineTable({ editor, shouldFocusNewLine }: LineTableProps): React
                     line={line}
                     shouldFocus={shouldFocusNewLine && line === editor.lines.at(-1)}
                     onChangeValue={(valueText) => editor.changeValue(line, valueText)}
+                    onChangeFocus={onChangeFocus}
                     onPressMapping={() => openSheet(line)}
                   />
                 ))}

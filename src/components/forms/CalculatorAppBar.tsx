@@ -8,8 +8,13 @@ import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { ConfirmDialog } from '../modals/ConfirmDialog';
 import { AppBar } from '../navigation/AppBar';
 
+interface CalculatorAppBarProps {
+  type: CalculatorType;
+  onClear: () => void;
+}
+
 /** The app bar of a form, with "Novo cálculo", which clears the form after asking. */
-export function CalculatorAppBar({ type }: { type: CalculatorType }): ReactElement {
+export function CalculatorAppBar({ type, onClear }: CalculatorAppBarProps): ReactElement {
   const { t } = useTranslation(['forms', 'common']);
   const { reset } = useFormContext<FormValues>();
   const currentDate = useCurrentDate();
@@ -18,6 +23,7 @@ export function CalculatorAppBar({ type }: { type: CalculatorType }): ReactEleme
   function clearForm(): void {
     setIsConfirming(false);
     reset(createDefaultValues(type, currentDate));
+    onClear();
   }
 
   return (

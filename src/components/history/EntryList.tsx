@@ -7,7 +7,7 @@ import {
   type ReactElement,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
+import { FlatList, Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { SPACING } from '../../constants/spacing';
 import { useStores } from '../../contexts/AppContext';
@@ -72,7 +72,7 @@ export function EntryList({ entries, query }: EntryListProps): ReactElement {
         maxToRenderPerBatch={BATCH_ROW_COUNT}
         windowSize={RENDER_WINDOW_SIZE}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        onScrollBeginDrag={Keyboard.dismiss}
         ListHeaderComponent={UnreadableEntriesNotice}
         renderItem={({ item, index }) => (
           <DeferredUpdate isUrgent={!isQueryNew || index < firstScreenRowCount}>

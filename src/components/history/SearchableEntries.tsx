@@ -14,6 +14,14 @@ import { SearchField } from './SearchField';
 export function SearchableEntries({ entries }: { entries: HistoryEntry[] }): ReactElement {
   const { t } = useTranslation('history');
   const [query, setQuery] = useState('');
+  // A newly saved entry must be in view, so it clears the search and restarts the list at its top.
+  const [entryCount, setEntryCount] = useState(entries.length);
+  const [listKey, setListKey] = useState(0);
+  if (entries.length !== entryCount) setEntryCount(entries.length);
+  if (entries.length > entryCount) {
+    setQuery('');
+    setListKey(listKey + 1);
+  }
   const searchEntries = useMemo(() => createEntrySearch(entries), [entries]);
   const matches = useMemo(() => searchEntries(query), [searchEntries, query]);
 
@@ -23,7 +31,7 @@ export function SearchableEntries({ entries }: { entries: HistoryEntry[] }): Rea
         <SearchField query={query} onChangeQuery={setQuery} />
       </ContentColumn>
       {matches.length > 0 ? (
-        <EntryList entries={matches} query={query} />
+        <EntryList key={listKey} entries={matches} query={query} />
       ) : (
         <StateMessage
           icon="magnify-close"

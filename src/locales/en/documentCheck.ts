@@ -60,6 +60,7 @@ export const documentCheck: Translation<typeof portuguese> = {
     valueLabel: 'Amount of {{line}}',
     mappingHint: 'Changes the item or removes the line',
     unreadable: 'Unreadable amount: type it',
+    missingValue: 'Type the amount.',
     invalidValue: 'Type only numbers, such as 1.500,00',
     addLine: 'Add line',
     addTitle: 'Which item is it?',

@@ -57,6 +57,7 @@ export const documentCheck = {
     valueLabel: 'Valor de {{line}}',
     mappingHint: 'Troca o item ou remove a linha',
     unreadable: 'Não deu para ler. Digite o valor.',
+    missingValue: 'Digite o valor.',
     invalidValue: 'Digite só números, como 1.500,00',
     addLine: 'Adicionar linha',
     addTitle: 'Qual é o item?',
