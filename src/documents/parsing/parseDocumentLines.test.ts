@@ -231,6 +231,11 @@ describe('amounts', () => {
     expect(parseLines('Desconto DSR remunerado 100,00')).toMatchObject([{ section: 'deduction' }]);
   });
 
+  test('does not take a bare total above the tables for the gross', () => {
+    const lines = ['Total 3.200,00', 'Saldo de salário 900,00', 'Total de vencimentos 900,00'];
+    expect(parseDocumentLines(lines).totals).toEqual({ gross: '900.00' });
+  });
+
   test('takes a minus sign for a deduction', () => {
     expect(parseItemIds('Aviso prévio 3.000,00-')).toEqual(['noticeDeduction']);
   });

@@ -69,6 +69,8 @@ export function findTableRows(pairs: Pair[]): { rows: TableRow[]; totals: Docume
   for (const pair of pairs) {
     const pairTotals = parseTotals(pair, heading === 'both' ? undefined : heading);
     const pairHeading = parseHeading(pair);
+    // Before any row, a bare "Total" sums something else, such as the parts of the monthly pay.
+    if (rows.length === 0 && pair.label === 'total') continue;
     if (isSubtotal(pair)) {
       subtotals.push({ ...pair, heading, precedingTotalCount });
     } else if (pairTotals) {

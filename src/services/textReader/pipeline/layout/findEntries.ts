@@ -40,12 +40,19 @@ const SHORT_LABEL = /\b(?:I\.? ?R|V\.? ?[ART]|H\.? ?E)\b|[A-Z]\. ?[A-Z]|13[º°]
 
 /** A cell of the reference column, such as "20 dia(s)" or "6/12 avos". */
 const QUANTITY = /^\d[\dO.,:/]* ?(?:dia|m[eê]s|hora|hr|avo)(?:e?s|\(e?s\))?$/i;
-const TYPED_RULE = /^[-=*]{4,}$/;
+const TYPED_RULE = /^[-=*+]{4,}$/;
+/** A title such as "T O T A I S". OCR keeps only some of its spaces. */
+const SPACED_WORD = /^(?=(?:.* )?\p{Lu}(?: |$))(?:\p{Lu}{1,3} ){3,}\p{Lu}{1,3}$/u;
 const DATE = /\d\/\d\d\/\d/;
 
 const isAmount = ({ text }: Fragment): boolean => parseAmount(text) !== undefined;
 
 const hasWord = ({ text }: Fragment): boolean => /\p{L}{3}/u.test(text);
+
+function joinSpacedWord(fragment: Fragment): Fragment {
+  const { text } = fragment;
+  return SPACED_WORD.test(text) ? { ...fragment, text: text.replaceAll(' ', '') } : fragment;
+}
 
 function isFirstAmountBeside(amount: Box, fragment: Box, fragments: Fragment[]): boolean {
   const isBetween = (other: Box): boolean => fragment.left < other.left && other.left < amount.left;
@@ -120,6 +127,7 @@ export function findEntries(
   const fragments = resolveTypeColumn(
     page.fragments
       .filter(({ text }) => !TYPED_RULE.test(text))
+      .map(joinSpacedWord)
       .flatMap((fragment) =>
         isInLabelCell(fragment, page) ? [fragment] : splitFragment(fragment, page.fragments),
       ),

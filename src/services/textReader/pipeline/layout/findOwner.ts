@@ -57,7 +57,8 @@ export function findOwner(labels: Label[], amount: Box, rules: Rules): Label | u
     labels.filter(
       (label) => label.bottom < getCenterY(amount) && (isInCell(label) || isCaption(label)),
     ),
-    (label) => -label.bottom,
+    // Of several captions on one line, the one over the amount wins.
+    (label) => -label.bottom - (isCaption(label) ? label.lineHeight / 2 : 0),
   );
   const beside = findLabelBeside(labels, amount, rules);
   if (!above || !beside) return beside ?? above;

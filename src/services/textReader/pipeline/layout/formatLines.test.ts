@@ -224,6 +224,27 @@ describe('an unruled statement', () => {
     expect(formatDrawings('INSS    7,93    180,67-')).toEqual(['DESCONTOS', 'INSS 180,67']);
   });
 
+  it('reads totals that are spaced out under a typed border', () => {
+    const lines = formatDrawings(`
+      Vale              50,00
+      +---------------------+
+      T O T A I S       50,00`);
+    expect(lines).toEqual(['Vale 50,00', 'TOTAIS 50,00']);
+  });
+
+  it('keeps a code that a quantity separates from its label', () => {
+    expect(formatDrawings('002    20,00  Saldo    933,33')).toEqual(['002 Saldo 933,33']);
+  });
+
+  it('pairs totals with their captions inside one frame', () => {
+    const lines = formatDrawings(`
+      ------------------------------------
+      | Total bruto       Total deduções |
+      |    1.500,00               112,50 |
+      ------------------------------------`);
+    expect(lines).toEqual(['Total bruto 1.500,00', 'Total deduções 112,50']);
+  });
+
   it('removes dot leaders', () => {
     expect(formatDrawings('Saldo de salário..........1.500,00')).toEqual([
       'Saldo de salário 1.500,00',

@@ -1,6 +1,5 @@
 import type { DocumentSection } from '../../../../documents';
 import { normalizeLabel } from '../../../../documents/parsing/normalizeLabel';
-import { normalizeText } from '../../../../documents/parsing/normalizeText';
 import { type Box, getCenterY, getHeight, getOverlapX, isOnSameLine } from '../geometry';
 import type { Fragment } from '../page';
 
@@ -36,9 +35,6 @@ const findRole = (word: string): HeaderRole | undefined =>
   ROLE_PATTERNS.find(([, pattern]) => pattern.test(word))?.[0];
 
 function getWordRoles(text: string): (HeaderRole | undefined)[] {
-  // A title may be spaced out, as in "P R O V E N T O S".
-  const titleRole = findRole(normalizeText(text).replaceAll(' ', ''));
-  if (titleRole) return [titleRole];
   return normalizeLabel(text.replace(/[:/]/g, ' '))
     .split(' ')
     .filter((word) => !FILLER_WORD.test(word))

@@ -67,7 +67,11 @@ function joinAlongLines(fragments: Fragment[], amounts: Box[], rules: Rules): Li
     ) {
       const isBetween = (amount: Box): boolean =>
         isOnSameLine(amount, fragment) && run.left < amount.left && amount.left < fragment.left;
-      return gap < MAX_CODE_GAP && !amounts.some(isBetween);
+      // After the first column, a number before an amount is a reference, not a code.
+      const startsRow = !fragments.some(
+        (other) => other.right < run.left && isOnSameLine(other, run),
+      );
+      return gap < MAX_CODE_GAP && (startsRow || !amounts.some(isBetween));
     }
     return gap < MAX_WORD_GAP && !hasVerticalRuleBetween(rules, run, fragment);
   }).map(({ items, ...box }) => {
