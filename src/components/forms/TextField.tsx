@@ -47,7 +47,12 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { t } = useTranslation('forms');
   const { field, fieldState } = useController<FormValues, TextFieldName>({ name });
-  const [isFocused, focusHandlers] = useInputFocus({ onBlur: handleBlur });
+  const [isFocused, focusHandlers] = useInputFocus({
+    onBlur() {
+      if (normalizeText) field.onChange(normalizeText(field.value));
+      field.onBlur();
+    },
+  });
   const [isHelpOpen, setIsHelpOpen] = useState(false);
   const currentError = useFieldError(name);
   const isErrorVisible = fieldState.isTouched || (!isFocused && field.value !== '');
@@ -62,13 +67,6 @@ export function TextField({
     }),
     [t, label],
   );
-
-  function handleBlur(): void {
-    if (normalizeText) {
-      field.onChange(normalizeText(field.value));
-    }
-    field.onBlur();
-  }
 
   return (
     <View>
