@@ -1,7 +1,7 @@
 export interface Random {
   getNumber(minimum: number, maximum: number): number;
   getBoolean(probability?: number): boolean;
-  pickOne<Items extends readonly [unknown, ...unknown[]]>(items: Items): Items[number];
+  pickOne<const Item>(items: readonly Item[]): Item;
 }
 
 /** The Mulberry32 generator: the same `seed` always gives the same sequence. */
@@ -16,6 +16,10 @@ export function createRandom(seed: number): Random {
   return {
     getNumber: (minimum, maximum) => minimum + getFraction() * (maximum - minimum),
     getBoolean: (probability = 0.5) => getFraction() < probability,
-    pickOne: (items) => items[Math.floor(getFraction() * items.length)] ?? items[0],
+    pickOne(items) {
+      const item = items[Math.floor(getFraction() * items.length)];
+      if (item === undefined) throw new Error('pickOne() needs a non-empty "items" array');
+      return item;
+    },
   };
 }

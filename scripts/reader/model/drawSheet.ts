@@ -36,7 +36,7 @@ const MARGIN = 50;
 export function drawSheet(random: Random, vocabulary: Vocabulary): Sheet {
   const context = createContext(WIDTH, HEIGHT);
   const fonts = random.getBoolean(0.33) ? COMMON_FONTS : FONTS;
-  const family = fonts[Math.floor(random.getNumber(0, fonts.length))];
+  const family = random.pickOne(fonts);
   const fontSize = random.getNumber(21, 32);
   const stretch = random.getNumber(0.85, 1.12);
   const shear = random.getNumber(-0.07, 0.07);

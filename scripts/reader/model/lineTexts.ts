@@ -39,24 +39,20 @@ export function listPreferredWords({ payrollWords }: Vocabulary): string[] {
     .flatMap((word) => [word.toLowerCase(), word.toUpperCase(), capitalizeWord(word)]);
 }
 
-const getInteger = (random: Random, minimum: number, maximum: number): number =>
-  Math.floor(random.getNumber(minimum, maximum + 1));
-
-const pickWord = (random: Random, words: string[]): string =>
-  words[getInteger(random, 0, words.length - 1)] ?? '';
-
 /** Replaces each `#` with a digit. Digits are uniform, so the model cannot learn to guess one. */
 const fillDigits = (random: Random, pattern: string): string =>
-  pattern.replace(/#/g, () => String(getInteger(random, 0, 9)));
+  pattern.replace(/#/g, () => random.pickOne([...'0123456789']));
 
 function createAmount(random: Random): string {
   const centavos = Math.round(10 ** random.getNumber(1.7, 7.2));
   const number = formatCentavos(random.getBoolean(0.06) ? 0 : centavos);
   if (random.getBoolean(0.7)) return number;
-  return pickWord(random, [
-    ...['R$ @', 'R$ @', 'R$ @', 'R$ @', 'R$ @', 'R$@', '-@', '-@', '@-', '(@)', '-R$ @', 'R$ -@'],
-    ...['@ D', '@ C', '@D', '@C', '@ P', '@+', '@ -', '@ +'],
-  ]).replace('@', random.getBoolean(0.1) ? number.replaceAll('.', '') : number);
+  return random
+    .pickOne([
+      ...['R$ @', 'R$ @', 'R$ @', 'R$ @', 'R$ @', 'R$@', '-@', '-@', '@-', '(@)', '-R$ @', 'R$ -@'],
+      ...['@ D', '@ C', '@D', '@C', '@ P', '@+', '@ -', '@ +'],
+    ])
+    .replace('@', random.getBoolean(0.1) ? number.replaceAll('.', '') : number);
 }
 
 function createCode(random: Random): string {
@@ -73,7 +69,7 @@ function createCode(random: Random): string {
     '##.#',
     '11#.#',
   ];
-  return fillDigits(random, pickWord(random, patterns));
+  return fillDigits(random, random.pickOne(patterns));
 }
 
 function createQuantity(random: Random): string {
@@ -82,7 +78,7 @@ function createQuantity(random: Random): string {
     ...['#0%', '#0%', '100%', '#,##%'],
     ...['#', '##,##', '###:##', '###.###.###-##', '##.###/000#-##', 'SJ#', '(%)', '__/12', '-'],
   ];
-  return fillDigits(random, pickWord(random, patterns));
+  return fillDigits(random, random.pickOne(patterns));
 }
 
 function createWord(random: Random, { generalWords, payrollWords }: Vocabulary): string {
@@ -94,7 +90,7 @@ function createWord(random: Random, { generalWords, payrollWords }: Vocabulary):
     payrollWords,
     generalWords,
   ]);
-  const word = pickWord(random, words);
+  const word = random.pickOne(words);
   const isCapitalized = word.length > 3 && random.getBoolean(0.7);
   const casedWord = isCapitalized ? capitalizeWord(word) : word;
   if (random.getBoolean(0.85)) return casedWord;

@@ -10,7 +10,7 @@ const MIN_PAPER_BRIGHTNESS = 0.85;
 const PAPER_RADIUS = 25;
 /** Thicker than a stroke of text. */
 const SOLID_RADIUS = 2;
-/** Taller than a word. */
+/** Its window fits the thinnest dark row. */
 const CELL_RADIUS = 2;
 
 /** Masks the blocks of table cells whose text is light on a dark fill, if there are any. */

@@ -31,14 +31,11 @@ const FILLER_WORD = /^(?:d[aeo]s?|em|rs|rescisorias|rescisao|calculo|legais|[^0-
 /** In line heights: how far from its header a differently aligned value may stand. */
 const MAX_HEADER_OFFSET = 3;
 
-const findRole = (word: string): HeaderRole | undefined =>
-  ROLE_PATTERNS.find(([, pattern]) => pattern.test(word))?.[0];
-
 function getWordRoles(text: string): (HeaderRole | undefined)[] {
   return normalizeLabel(text.replace(/[:/]/g, ' '))
     .split(' ')
     .filter((word) => !FILLER_WORD.test(word))
-    .map(findRole);
+    .map((word) => ROLE_PATTERNS.find(([, pattern]) => pattern.test(word))?.[0]);
 }
 
 /** Whether `text` consists only of the words that head a money table or its columns. */
